@@ -25,6 +25,8 @@ module.exports = {
       displayName: 'integration',
       testEnvironment: 'node',
       testMatch: ['**/*.integration.test.ts'],
+      // babel-preset-expo rewrites EXPO_PUBLIC_ variables to imports of an ES module in `expo`.
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
     },
   ],
 };
