@@ -1,19 +1,21 @@
 import { SMART_GESTURES, type SmartGesture } from '@/lib/gestures';
 import { roundPct } from '@/lib/metrics/rounding';
 import { calculateChangePct, calculateMean } from '@/lib/metrics/statistics';
-import { summarizeMeasure, type MeasuredTrial, type MeasureSummary } from '@/lib/metrics/summary';
+import { summarizeValues, type MeasureSummary } from '@/lib/metrics/summary';
+import { isCountedTrial } from '@/lib/metrics/trials';
 import type { Indicators, Trial } from '@/lib/records';
 
-type SmartTrial = MeasuredTrial & Pick<Trial, 'gesture'>;
+type SmartTrial = Pick<Trial, 'gesture' | 'flightMs' | 'heightCm' | 'discarded'>;
 
 /** Height statistics per Smart step; null for a step without a counted trial. */
 export type StepHeights = Record<SmartGesture, MeasureSummary | null>;
 
 export function summarizeStepHeights(trials: readonly SmartTrial[]): StepHeights {
   const summarizeStep = (gesture: SmartGesture) =>
-    summarizeMeasure(
-      trials.filter((trial) => trial.gesture === gesture),
-      'heightCm',
+    summarizeValues(
+      trials
+        .filter((trial) => trial.gesture === gesture && isCountedTrial(trial))
+        .map((trial) => trial.heightCm),
     );
   return {
     SJ: summarizeStep('SJ'),

@@ -27,12 +27,14 @@ export function summarizeMeasure(
     .filter(isCountedTrial)
     .map((trial) => getMeasureValue(trial, measure))
     .filter((value) => value !== null);
+  return summarizeValues(values, measure === 'contactMs' ? Math.min : Math.max);
+}
+
+export function summarizeValues(
+  values: readonly number[],
+  selectBest = Math.max,
+): MeasureSummary | null {
   const mean = calculateMean(values);
   if (mean === null) return null;
-  return {
-    count: values.length,
-    mean,
-    best: measure === 'contactMs' ? Math.min(...values) : Math.max(...values),
-    cvPct: calculateCvPct(values),
-  };
+  return { count: values.length, mean, best: selectBest(...values), cvPct: calculateCvPct(values) };
 }
