@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/ui/action-button';
+import { AppText } from '@/components/ui/app-text';
+import { ButtonRow } from '@/components/ui/button-row';
+import type { IconName } from '@/components/ui/icon';
+import { Overlay } from '@/components/ui/overlay';
+import { radius, size, spacing, type Theme } from '@/constants/theme';
+import { useStyles } from '@/context/theme-context';
+
+type DialogControlProps = { isVisible: boolean; onConfirm: () => void; onCancel: () => void };
+
+type ConfirmDialogProps = DialogControlProps & {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  confirmIcon?: IconName;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  /** Rendered between the message and the buttons. */
+  children?: ReactNode;
+};
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  confirmIcon,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isBusy,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <Overlay label={title} isVisible={isVisible} position="center" onDismiss={onCancel}>
+      <View style={styles.dialog}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <AppText variant="heading2" role="heading">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{message}</AppText>
+          {children}
+          <ButtonRow style={styles.buttons}>
+            <ActionButton variant="outlined" label={cancelLabel} onPress={onCancel} />
+            <ActionButton
+              variant={isDestructive ? 'destructive' : 'filled'}
+              label={confirmLabel}
+              icon={confirmIcon}
+              isBusy={isBusy}
+              onPress={onConfirm}
+            />
+          </ButtonRow>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+export function DiscardDialog(props: DialogControlProps) {
+  return (
+    <ConfirmDialog
+      {...props}
+      title="Discard changes?"
+      message="What you entered has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      isDestructive
+    />
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    dialog: {
+      flexShrink: 1,
+      width: '88%',
+      maxWidth: size.formWidth,
+      marginBottom: spacing.xxl,
+      borderRadius: radius.sheet,
+      borderWidth: size.edge,
+      borderColor: colors.separator,
+      backgroundColor: colors.panelSolid,
+    },
+    content: { gap: spacing.sm, padding: spacing.xl },
+    buttons: { marginTop: spacing.lg },
+  });

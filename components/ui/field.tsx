@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { radius, size, spacing, type Theme } from '@/constants/theme';
+import { useStyles } from '@/context/theme-context';
+
+export type FieldProps = {
+  label: string;
+  isRequired?: boolean;
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Puts a label above a control, and a hint or an error below it. */
+export function Field({
+  label,
+  isRequired = false,
+  hint,
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="overline" color="textTertiary">
+        {isRequired ? `${label} · required` : label}
+      </AppText>
+      {children}
+      {error !== undefined && (
+        <View style={styles.error}>
+          <Icon name="alert-circle" size={18} color="critical" />
+          <AppText
+            role="alert"
+            aria-live="polite"
+            variant="smallBold"
+            color="critical"
+            style={styles.errorText}
+          >
+            {error}
+          </AppText>
+        </View>
+      )}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="footnote" color="textTertiary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+type FieldBoxProps = { isFocused?: boolean; hasError?: boolean; children: ReactNode };
+
+export function FieldBox({ isFocused = false, hasError = false, children }: FieldBoxProps) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
+      {children}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    field: { gap: 6 },
+    error: { flexDirection: 'row', gap: 6 },
+    errorText: { flex: 1 },
+    // The padding gives way to the wider error edge, so that the content does not move.
+    box: {
+      minHeight: size.field,
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: size.edge,
+      paddingLeft: spacing.md,
+      borderRadius: radius.control,
+      borderWidth: size.edge,
+      borderColor: colors.outline,
+      backgroundColor: colors.fieldFill,
+    },
+    focused: { borderColor: colors.primary },
+    invalid: {
+      padding: 0,
+      paddingLeft: spacing.md - size.edge,
+      borderWidth: 2 * size.edge,
+      borderColor: colors.critical,
+    },
+  });

@@ -1,0 +1,67 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Rail } from '@/components/ui/rail';
+import { radius, size, spacing, type Theme, type Tone } from '@/constants/theme';
+import { useStyles, useTheme } from '@/context/theme-context';
+
+type PanelProps = ViewProps & {
+  rail?: Tone;
+  tint?: Tone;
+  /** Pass false for rows that reach the panel's edges. */
+  isPadded?: boolean;
+};
+
+export function Panel({ rail, tint, isPadded = true, style, children, ...viewProps }: PanelProps) {
+  const styles = useStyles(createStyles);
+  const { tones } = useTheme();
+
+  return (
+    <View
+      {...viewProps}
+      style={[
+        styles.panel,
+        isPadded && styles.padded,
+        tint && { backgroundColor: tones[tint].tint },
+        style,
+      ]}
+    >
+      {children}
+      {rail && <Rail tone={rail} />}
+    </View>
+  );
+}
+
+type PanelRowProps = ViewProps & { isFirst: boolean; isLast: boolean };
+
+/** One row of a virtualized list. Consecutive rows look like one `Panel` with separators. */
+export function PanelRow({ isFirst, isLast, style, ...viewProps }: PanelRowProps) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View
+      {...viewProps}
+      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow, style]}
+    />
+  );
+}
+
+const createStyles = ({ colors }: Theme) => {
+  const surface = {
+    backgroundColor: colors.panel,
+    borderColor: colors.separator,
+    borderWidth: size.edge,
+    overflow: 'hidden',
+  } as const;
+
+  return StyleSheet.create({
+    panel: { ...surface, borderRadius: radius.panel },
+    padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    row: { ...surface, borderTopWidth: 0 },
+    firstRow: {
+      borderTopWidth: size.edge,
+      borderTopLeftRadius: radius.panel,
+      borderTopRightRadius: radius.panel,
+    },
+    lastRow: { borderBottomLeftRadius: radius.panel, borderBottomRightRadius: radius.panel },
+  });
+};
