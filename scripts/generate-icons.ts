@@ -36,7 +36,7 @@ function createHtml(markSvg: string, image: Image): string {
   return `<!doctype html>
     <style>
       body { margin: 0; height: 100vh; display: grid; place-items: center; background: ${image.background ?? 'none'} }
-      svg { width: ${image.markWidthPct}%; translate: 0 -6%; ${image.markCss ?? ''} }
+      svg { width: ${image.markWidthPct}%; translate: 0 -4%; ${image.markCss ?? ''} }
     </style>
     ${markSvg}`;
 }

@@ -1,0 +1,80 @@
+import { test as base, expect } from '@playwright/test';
+
+import { createVerifiedAccount, startTestBackend, type Account, type Backend } from '@/dev/backend';
+import { findFreePort } from '@/dev/backend/ports';
+import { startPrintService } from '@/dev/print-service';
+
+import { startAppServer } from './app-server';
+import { openDevice, type Device, type SafeAreaInsets } from './device';
+import type { MatDriver } from './mat-driver';
+
+export type DeviceOptions = { safeAreaInsets: SafeAreaInsets };
+
+type TestFixtures = DeviceOptions & {
+  /** Opens the app on another device, signed out. */
+  createDevice(): Promise<Device>;
+  /** The default device. `page` and `mat` belong to it. */
+  device: Device;
+  mat: MatDriver;
+  /** A new verified account without data. No device is signed in to it. */
+  account: Account;
+};
+
+type WorkerFixtures = {
+  /** Shared by a worker's tests, which run one at a time. */
+  backend: Backend;
+  printUrl: string;
+};
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+
+  backend: [
+    async ({}, use) => {
+      const backend = await startTestBackend();
+      await use(backend);
+      await backend.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  printUrl: [
+    async ({}, use) => {
+      const printService = await startPrintService(await findFreePort());
+      await use(printService.url);
+      await printService.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  createDevice: async ({ browser, backend, printUrl, safeAreaInsets }, use) => {
+    const uncaughtErrors: string[] = [];
+    const cleanups: (() => Promise<void>)[] = [];
+
+    await use(async () => {
+      const appServer = await startAppServer(backend.apiUrl, printUrl);
+      const context = await browser.newContext();
+      context.on('weberror', (event) => {
+        uncaughtErrors.push(event.error().stack || event.error().message);
+      });
+      cleanups.push(async () => {
+        await context.unrouteAll({ behavior: 'ignoreErrors' });
+        await context.close();
+        await appServer.stop();
+      });
+      return openDevice(context, appServer, safeAreaInsets);
+    });
+
+    for (const cleanup of cleanups) await cleanup();
+    // The test may have stopped either one.
+    await Promise.all([backend.startApi(), backend.startSmtp()]);
+    expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
+  },
+
+  device: async ({ createDevice }, use) => use(await createDevice()),
+  page: async ({ device }, use) => use(device.page),
+  mat: async ({ device }, use) => use(device.mat),
+  account: async ({ backend }, use) => use(await createVerifiedAccount(backend)),
+});
+
+export { expect };
