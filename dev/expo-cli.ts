@@ -5,6 +5,12 @@ import { getNodeBinaryPath, ROOT_DIRECTORY } from './backend/paths';
 /** The project uses no hosted Expo service, and offline mode works with or without internet. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+/** What a release profile of eas.json provides, with an example address. */
+export const RELEASE_ENVIRONMENT = {
+  APP_VARIANT: 'release',
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+};
+
 /** Runs a non-interactive Expo command and throws when it fails. */
 export function runExpo(args: string[], environment: Record<string, string> = {}): void {
   execFileSync(getNodeBinaryPath('expo'), args, {

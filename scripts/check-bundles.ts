@@ -4,7 +4,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { OUTPUT_DIRECTORY } from '@/dev/backend/paths';
-import { runExpo } from '@/dev/expo-cli';
+import { RELEASE_ENVIRONMENT, runExpo } from '@/dev/expo-cli';
 
 const EXPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'bundles');
 const PLATFORMS = ['ios', 'android'];
@@ -39,6 +39,6 @@ runExpo(
     // The Hermes compiler has no Linux build for Arm.
     ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
   ],
-  { APP_VARIANT: 'release', EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+  RELEASE_ENVIRONMENT,
 );
 PLATFORMS.forEach(checkBundle);
