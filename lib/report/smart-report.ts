@@ -44,6 +44,10 @@ export type SmartReport = {
 const NO_HISTORY: ReportHistory = { earlierCmjResults: [], previousSmartSession: null };
 const STORED_TEXT_FORMATTER = createFormatter({ locale: 'en', heightUnit: 'cm' });
 
+export function hasReport(session: Pick<Session, 'protocol' | 'status'>): boolean {
+  return session.protocol === 'smart' && session.status === 'completed';
+}
+
 export function buildSmartReport(source: ReportSource, formatter: Formatter): SmartReport {
   const { session, trials, history } = source;
   const heights = summarizeStepHeights(trials);
