@@ -45,6 +45,10 @@ export type KeepAwake = {
   activate(): Unsubscribe;
 };
 
+export type SplashScreen = {
+  hide(): void;
+};
+
 export type SystemSettings = {
   openAppSettings(): Promise<void>;
   openBluetoothSettings(): Promise<void>;
@@ -100,6 +104,7 @@ export type Services = {
   haptics: Haptics;
   speech: Speech;
   keepAwake: KeepAwake;
+  splashScreen: SplashScreen;
   systemSettings: SystemSettings;
   files: Files;
   pdfRenderer: PdfRenderer;

@@ -1,0 +1,3 @@
+export function AthleteFormScreen() {
+  return null;
+}

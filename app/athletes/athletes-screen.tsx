@@ -1,0 +1,3 @@
+export function AthletesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReauthenticateScreen() {
+  return null;
+}

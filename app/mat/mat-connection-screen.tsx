@@ -1,0 +1,3 @@
+export function MatConnectionScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ManualSessionScreen() {
+  return null;
+}

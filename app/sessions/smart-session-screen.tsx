@@ -1,0 +1,3 @@
+export function SmartSessionScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TeamTestSetupScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TeamTestSummaryScreen() {
+  return null;
+}

@@ -1,0 +1,53 @@
+import { showToast } from '@/components/ui';
+import { BrowserDatePicker } from '@/dev/browser/date-picker';
+import { browserFiles, createObjectFile } from '@/dev/browser/files';
+import { createDeviceServices } from '@/lib/device/services';
+import type { MatTransport } from '@/lib/mat/transport';
+import type { KeyValueStorage, PdfRenderer, Services } from '@/lib/services';
+
+const API_URL = resolvePageUrl(process.env.EXPO_PUBLIC_API_URL, 8000);
+const PRINT_URL = resolvePageUrl(process.env.EXPO_PUBLIC_PRINT_URL, 8001);
+
+function resolvePageUrl(configuredUrl: string | undefined, defaultPort: number): string {
+  return configuredUrl
+    ? new URL(configuredUrl, location.href).href
+    : `http://${location.hostname}:${defaultPort}`;
+}
+
+const keychain: KeyValueStorage = {
+  getItem: async (key) => localStorage.getItem(`keychain.${key}`),
+  setItem: async (key, value) => localStorage.setItem(`keychain.${key}`, value),
+  removeItem: async (key) => localStorage.removeItem(`keychain.${key}`),
+};
+
+const pdfRenderer: PdfRenderer = {
+  async renderPdf(html, fileName) {
+    const response = await fetch(PRINT_URL, {
+      method: 'POST',
+      headers: { 'Content-Type': 'text/html' },
+      body: html,
+    });
+    if (!response.ok) throw new Error(`Print service answered status=${response.status}`);
+    return createObjectFile(await response.blob(), fileName);
+  },
+};
+
+async function describeSettingsLink(): Promise<void> {
+  showToast({ tone: 'caution', message: 'On a phone, this opens the device settings.' });
+}
+
+/** Replaces the device services that a browser lacks. */
+export function createBrowserServices(matTransport: MatTransport): Services {
+  return {
+    ...createDeviceServices(API_URL, matTransport),
+    secureStorage: keychain,
+    files: browserFiles,
+    pdfRenderer,
+    DatePicker: BrowserDatePicker,
+    systemSettings: {
+      openAppSettings: describeSettingsLink,
+      openBluetoothSettings: describeSettingsLink,
+      openLocationSettings: describeSettingsLink,
+    },
+  };
+}
