@@ -91,6 +91,8 @@ function createQueryBuilder(driver: SqlDriver): SqliteRemoteDatabase {
       // For `get`, Drizzle expects the first row itself, or undefined, although its type says array.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // Drizzle reads `casing` only from its third argument; the second is an optional batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
 }
