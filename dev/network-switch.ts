@@ -22,7 +22,9 @@ export function connectNetworkSwitch(services: Services): Services {
     network: {
       subscribe(listener) {
         const unsubscribeFromDevice = network.subscribe(listener);
-        const unsubscribeFromSwitch = networkSwitch.subscribe((state) => listener(!state.isOffline));
+        const unsubscribeFromSwitch = networkSwitch.subscribe((state) =>
+          listener(!state.isOffline),
+        );
         return () => {
           unsubscribeFromDevice();
           unsubscribeFromSwitch();

@@ -9,4 +9,7 @@ const MIGRATIONS_DIRECTORY = 'lib/database/migrations';
 const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map((migration) =>
   migration.sql.map((statement) => statement.trim()),
 );
-writeFileSync(join(MIGRATIONS_DIRECTORY, 'bundle.json'), `${JSON.stringify(migrations, null, 2)}\n`);
+writeFileSync(
+  join(MIGRATIONS_DIRECTORY, 'bundle.json'),
+  `${JSON.stringify(migrations, null, 2)}\n`,
+);

@@ -9,7 +9,9 @@ import { athletes } from '@/lib/database/schema/records';
 import { syncState, uploadQueue } from '@/lib/database/schema/sync';
 
 function listAthleteNames(database: Database) {
-  return database.read(async ({ db }) => (await db.select().from(athletes)).map(({ name }) => name));
+  return database.read(async ({ db }) =>
+    (await db.select().from(athletes)).map(({ name }) => name),
+  );
 }
 
 async function createAthleteThenFail(transaction: Transaction) {
@@ -31,7 +33,9 @@ it('keeps a write that overlaps a failing one', async () => {
 
   await Promise.allSettled([
     database.write(createAthleteThenFail),
-    database.write((transaction) => createAthlete(transaction, buildAthleteProfile({ name: 'Jo' }))),
+    database.write((transaction) =>
+      createAthlete(transaction, buildAthleteProfile({ name: 'Jo' })),
+    ),
   ]);
 
   expect(await listAthleteNames(database)).toEqual(['Jo']);

@@ -25,7 +25,10 @@ export async function upsertRows<Type extends RecordType>(
   const assignments = columnNames.map((name) => `${name} = excluded.${name}`);
 
   for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STATEMENT) {
-    const batch: Record<string, unknown>[] = rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT);
+    const batch: Record<string, unknown>[] = rows.slice(
+      startIndex,
+      startIndex + ROWS_PER_STATEMENT,
+    );
     const parameters: SqlValue[] = [];
     for (const row of batch) {
       for (const [key, column] of columns) {

@@ -25,7 +25,11 @@ export const files: Files = {
   shareFile({ uri, name, mimeType }) {
     // An iPad shows the sheet as a popover, which needs an anchor.
     const { width, height } = Dimensions.get('window');
-    return shareAsync(uri, { mimeType, dialogTitle: name, anchor: { x: width / 2, y: height / 2 } });
+    return shareAsync(uri, {
+      mimeType,
+      dialogTitle: name,
+      anchor: { x: width / 2, y: height / 2 },
+    });
   },
 
   async appendToForm(form, fieldName, { uri, name, mimeType }) {

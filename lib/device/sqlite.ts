@@ -14,7 +14,8 @@ function createDriver(connection: SQLiteDatabase): SqlDriver {
     async query(statement, parameters) {
       const prepared = await connection.prepareAsync(statement);
       try {
-        const result = await prepared.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+        const result =
+          await prepared.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
         return await result.getAllAsync();
       } finally {
         // After a failed statement, finalizing rejects too and would hide the statement's error.
