@@ -33,9 +33,10 @@ function checkBundle(platform: string): void {
 runExpo(
   [
     'export',
-    ...PLATFORMS.map((platform) => `--platform=${platform}`),
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     '--source-maps',
-    `--output-dir=${EXPORT_DIRECTORY}`,
+    '--output-dir',
+    EXPORT_DIRECTORY,
     // The Hermes compiler has no Linux build for Arm.
     ...(process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : []),
   ],
