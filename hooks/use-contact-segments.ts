@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useMatState } from '@/context/mat-context';
@@ -15,7 +16,8 @@ export function useContactSegments(): ContactSegment[] {
   const [frameTimeMs, setFrameTimeMs] = useState(() => Date.now());
   const lastEdgeTimeMs = edges.at(-1)?.timeMs ?? 0;
   const nowMs = Math.max(frameTimeMs, lastEdgeTimeMs);
-  const isScrolling = nowMs - lastEdgeTimeMs < SIGNAL_WINDOW_MS;
+  // The tab stays mounted during a recording, where scrolling would compete with the landings.
+  const isScrolling = useIsFocused() && nowMs - lastEdgeTimeMs < SIGNAL_WINDOW_MS;
 
   useEffect(() => {
     if (!isScrolling) return;

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { ContactSignalChart } from '@/components/mat/contact-signal-chart';
@@ -21,7 +20,9 @@ function getBatteryMeasure(batteryPct: number | null): Measure {
   if (batteryPct === null) return { label: 'Battery', value: '–' };
 
   const measure = { label: 'Battery', value: String(batteryPct), unit: '%' };
-  return isBatteryLow(batteryPct) ? { ...measure, label: 'Low battery', color: 'caution' } : measure;
+  return isBatteryLow(batteryPct)
+    ? { ...measure, label: 'Low battery', color: 'caution' }
+    : measure;
 }
 
 function getSignalMeasure(rssiDbm: number | null): Measure {
@@ -37,7 +38,6 @@ export function ConnectedMatPanel({ matName }: ConnectedMatPanelProps) {
   const connection = useMatConnection();
   const batteryPct = useMatState((state) => state.batteryPct);
   const rssiDbm = useMatRssiDbm();
-  const isFocused = useIsFocused();
 
   return (
     <Panel rail="positive" isPadded={false}>
@@ -48,10 +48,9 @@ export function ConnectedMatPanel({ matName }: ConnectedMatPanelProps) {
         <Badge label="Connected" tone="positive" icon="checkmark-circle" />
       </View>
       <Separator />
-      {/* The tab stays mounted during a recording, when animating it would delay landings. */}
       <View style={styles.contact}>
-        {isFocused && <ContactStatus />}
-        {isFocused && <ContactSignalChart />}
+        <ContactStatus />
+        <ContactSignalChart />
       </View>
       <Separator />
       <MeasureRow measures={[getBatteryMeasure(batteryPct), getSignalMeasure(rssiDbm)]} />

@@ -9,6 +9,8 @@ import type {
 
 export const SIMULATED_MAT = { id: 'simulated-2F4A', name: 'Simulated mat' } as const;
 
+export const DEFAULT_BATTERY_PCT = 82;
+
 const SIMULATED_RSSI_DBM = -52;
 const OTHER_MATS: MatAdvertisement[] = [
   { id: 'simulated-91C7', name: 'Simulated 91C7', rssiDbm: -68, batteryPct: 64 },
@@ -49,7 +51,7 @@ export function createSimulatedRadio(): SimulatedRadio {
     isInRange: true,
     hasOtherMats: false,
     isConnectStalled: false,
-    batteryPct: 82,
+    batteryPct: DEFAULT_BATTERY_PCT,
     connectedMatId: null,
   }));
   let connectionListener: ConnectionListener | null = null;
