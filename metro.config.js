@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// A release bundle inlines this address, so modules cached for another address must not be reused.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? config.cacheVersion;
+
+module.exports = config;
