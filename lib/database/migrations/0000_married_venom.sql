@@ -87,10 +87,27 @@ CREATE TABLE `trials` (
 --> statement-breakpoint
 CREATE INDEX `trials_session` ON `trials` (`session_id`);--> statement-breakpoint
 CREATE INDEX `trials_athlete` ON `trials` (`athlete_id`,`gesture`);--> statement-breakpoint
+CREATE TABLE `conflicts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`reason` text NOT NULL,
+	`record_type` text NOT NULL,
+	`record_id` text NOT NULL,
+	`athlete_id` text NOT NULL,
+	`session_id` text,
+	`losing_version` text NOT NULL,
+	`kept_sessions` text NOT NULL,
+	`created_at` text NOT NULL,
+	`changed_at` text
+);
+--> statement-breakpoint
+CREATE INDEX `conflicts_athlete` ON `conflicts` (`athlete_id`);--> statement-breakpoint
+CREATE INDEX `conflicts_session` ON `conflicts` (`session_id`);--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`device_id` text PRIMARY KEY NOT NULL,
 	`last_sequence` integer NOT NULL,
-	`cursor` text
+	`cursor` text,
+	`epoch` text,
+	`last_synced_at` text
 );
 --> statement-breakpoint
 CREATE TABLE `upload_queue` (
@@ -99,7 +116,10 @@ CREATE TABLE `upload_queue` (
 	`record_id` text NOT NULL,
 	`sequence` integer NOT NULL,
 	`base_changed_at` text,
-	`seen_until` text
+	`seen_until` text,
+	`rejection_reason` text,
+	`awaited_parent_id` text
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `upload_queue_record` ON `upload_queue` (`record_id`,`record_type`);
+CREATE UNIQUE INDEX `upload_queue_record` ON `upload_queue` (`record_id`,`record_type`);--> statement-breakpoint
+CREATE INDEX `upload_queue_rejected` ON `upload_queue` (`awaited_parent_id`) WHERE rejection_reason is not null;

@@ -1,0 +1,57 @@
+import { and, desc, eq, exists, isNull, or, type SQL } from 'drizzle-orm';
+
+import type { Reader, Transaction } from '@/lib/database/database';
+import { athletes, sessions } from '@/lib/database/schema/records';
+import { conflicts } from '@/lib/database/schema/sync';
+import { enqueueRecords } from '@/lib/database/upload-queue';
+
+export type Conflict = typeof conflicts.$inferSelect;
+
+/** Excludes the conflicts of an athlete or a session whose delete is waiting to be sent. */
+export function isVisibleConflict({ db }: Reader): SQL | undefined {
+  const hasAthlete = exists(
+    db
+      .select({ id: athletes.id })
+      .from(athletes)
+      .where(and(eq(athletes.id, conflicts.athleteId), eq(athletes.deleted, false))),
+  );
+  const hasSession = exists(
+    db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(and(eq(sessions.id, conflicts.sessionId), eq(sessions.deleted, false))),
+  );
+  return or(
+    eq(conflicts.reason, 'deleted_elsewhere'),
+    and(hasAthlete, or(isNull(conflicts.sessionId), hasSession)),
+  );
+}
+
+/** Newest first. */
+export function listConflicts(reader: Reader, limit: number): Promise<Conflict[]> {
+  return reader.db
+    .select()
+    .from(conflicts)
+    .where(isVisibleConflict(reader))
+    .orderBy(desc(conflicts.createdAt), conflicts.id)
+    .limit(limit);
+}
+
+export async function getConflict({ db }: Reader, conflictId: string): Promise<Conflict | null> {
+  const [conflict] = await db.select().from(conflicts).where(eq(conflicts.id, conflictId));
+  return conflict ?? null;
+}
+
+export async function saveConflict({ db }: Transaction, conflict: Conflict): Promise<void> {
+  await db
+    .insert(conflicts)
+    .values(conflict)
+    .onConflictDoUpdate({ target: conflicts.id, set: conflict });
+}
+
+/** Deletes the losing version here and, through the queue, on the server. */
+export async function dismissConflict(transaction: Transaction, conflictId: string): Promise<void> {
+  const conflict = await getConflict(transaction, conflictId);
+  if (conflict?.changedAt) await enqueueRecords(transaction, 'conflict', [conflictId]);
+  await transaction.db.delete(conflicts).where(eq(conflicts.id, conflictId));
+}

@@ -1,0 +1,8 @@
+const FIRST_DELAY_MS = 2_000;
+const MAX_DELAY_MS = 300_000;
+
+/** Doubles with each failure. The jitter spreads the devices that lost the server together. */
+export function calculateBackoffMs(failureCount: number, jitter = Math.random()): number {
+  const delayMs = Math.min(FIRST_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
+  return (delayMs / 2) * (1 + jitter);
+}

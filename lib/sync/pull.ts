@@ -1,0 +1,88 @@
+import type { PullResponse } from '@/lib/api/sync';
+import { saveConflict } from '@/lib/database/conflicts';
+import type { Transaction } from '@/lib/database/database';
+import { getStoredRecord } from '@/lib/database/stored-records';
+import { getSyncState, updateSyncState } from '@/lib/database/sync-state';
+import { clearEntries, listEntriesByRecordId, type QueueEntry } from '@/lib/database/upload-queue';
+import { adoptEpoch } from '@/lib/sync/epoch';
+import { removeRecords } from '@/lib/sync/removals';
+import { getSessionId, storeServerChanges } from '@/lib/sync/server-changes';
+import type { ServerChange, SyncTarget } from '@/lib/sync/types';
+
+// A landing waits for the transaction that applies one page.
+const PAGE_SIZE = 1000;
+
+type PullOutcome = { recordCount: number; hasMore: boolean };
+
+const DISCARDED_PAGE: PullOutcome = { recordCount: 0, hasMore: true };
+
+/** Fetches and applies one page. After a discarded page, the caller pushes and pulls again. */
+export async function pullPage({ database, api, signal }: SyncTarget): Promise<PullOutcome> {
+  const { cursor } = await database.read(getSyncState);
+  const page = await api.pull({ since: cursor, limit: PAGE_SIZE }, signal);
+  return database.write((transaction) => applyPage(transaction, page), 'sync');
+}
+
+async function applyPage(transaction: Transaction, page: PullResponse): Promise<PullOutcome> {
+  const { epoch } = await getSyncState(transaction);
+  if (epoch !== null && epoch !== page.epoch) {
+    await adoptEpoch(transaction, page.epoch);
+    return DISCARDED_PAGE;
+  }
+
+  const { changes, outdatedEntries } = await compareWithQueue(transaction, page.changes);
+  // Only the server can decide between a waiting edit and another device's version.
+  if (outdatedEntries.some((entry) => entry.rejectionReason === null)) return DISCARDED_PAGE;
+
+  await removeRecords(transaction, page.removals);
+  for (const entry of outdatedEntries) await keepRejectedVersion(transaction, entry);
+  await storeServerChanges(transaction, changes);
+  await updateSyncState(transaction, {
+    cursor: page.nextSince,
+    epoch: page.epoch,
+    ...(!page.hasMore && { lastSyncedAt: transaction.timestamp }),
+  });
+  return { recordCount: page.changes.length, hasMore: page.hasMore };
+}
+
+/** Finds the entries whose record changed on the server, and omits versions that were edited. */
+async function compareWithQueue(transaction: Transaction, pulledChanges: ServerChange[]) {
+  const entries = await listEntriesByRecordId(
+    transaction,
+    pulledChanges.map(({ record }) => record.id),
+  );
+  const entriesByKey = new Map(
+    entries.map((entry) => [`${entry.recordType}/${entry.recordId}`, entry]),
+  );
+
+  const changes: ServerChange[] = [];
+  const outdatedEntries: QueueEntry[] = [];
+  for (const change of pulledChanges) {
+    const entry = entriesByKey.get(`${change.type}/${change.record.id}`);
+    if (entry?.baseChangedAt === change.record.changedAt) continue;
+    if (entry) outdatedEntries.push(entry);
+    changes.push(change);
+  }
+  return { changes, outdatedEntries };
+}
+
+async function keepRejectedVersion(transaction: Transaction, entry: QueueEntry): Promise<void> {
+  await clearEntries(transaction, [entry.position], entry.sequence);
+  const { recordType, recordId } = entry;
+  if (recordType !== 'athlete' && recordType !== 'session' && recordType !== 'trial') return;
+  const record = await getStoredRecord(transaction, recordType, recordId);
+  if (!record) return;
+
+  await saveConflict(transaction, {
+    id: transaction.createId(),
+    reason: 'rejected_edit',
+    recordType,
+    recordId,
+    athleteId: 'athleteId' in record ? record.athleteId : record.id,
+    sessionId: getSessionId(record),
+    losingVersion: record,
+    keptSessions: [],
+    createdAt: transaction.timestamp,
+    changedAt: null,
+  });
+}
