@@ -36,6 +36,9 @@ class FieldError(ApiModel):
     loc: list[str | int]
     msg: str
 
+    def describe_error(self) -> str:
+        return f"{'.'.join(map(str, self.loc))}: {self.msg}"
+
 
 class Rejection(ApiModel):
     """A pushed change that the server refuses."""

@@ -1,11 +1,11 @@
-"""The messages of push, pull and the live connection."""
+"""The messages of push and pull."""
 
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from saltus.schemas import ApiModel, Text, Timestamp
+from saltus.schemas import ApiModel, Timestamp
 from saltus.sync import records
 from saltus.sync.records import RecordType
 
@@ -165,9 +165,3 @@ class PullResponse(ApiModel):
     next_since: Timestamp
     has_more: bool
     epoch: UUID
-
-
-class LiveRequest(ApiModel):
-    """The first message on `/sync/live`."""
-
-    token: Text

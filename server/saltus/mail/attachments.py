@@ -1,0 +1,27 @@
+"""The PDFs of queued mail, one file for each mail id."""
+
+import asyncio
+import os
+from pathlib import Path
+from uuid import UUID
+
+import aiofiles
+
+from saltus.config import get_settings
+
+
+def get_attachment_path(mail_id: UUID) -> Path:
+    return get_settings().attachment_directory / f"{mail_id}.pdf"
+
+
+async def write_attachment(mail_id: UUID, content: bytes) -> None:
+    path = get_attachment_path(mail_id)
+    path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
+    async with aiofiles.open(path, "wb") as file:
+        await file.write(content)
+        await file.flush()
+        await asyncio.to_thread(os.fsync, file.fileno())
+
+
+def delete_attachment(mail_id: UUID) -> None:
+    get_attachment_path(mail_id).unlink(missing_ok=True)

@@ -1,0 +1,34 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from saltus.database import Base
+
+
+class OutboxMail(Base):
+    """A mail that SMTP has not accepted yet.
+
+    The row is locked during a delivery attempt. It has no foreign keys, so that a cascading delete
+    never waits for SMTP.
+    """
+
+    __tablename__ = "outbox"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    account_id: Mapped[UUID]
+    # The records that the mail is about. Deleting one of them discards the mail.
+    athlete_id: Mapped[UUID | None]
+    session_id: Mapped[UUID | None]
+
+    recipient: Mapped[str]
+    reply_to: Mapped[str | None]
+    subject: Mapped[str]
+    text_body: Mapped[str]
+    html_body: Mapped[str]
+    attachment_name: Mapped[str | None]
+
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)
+    expires_at: Mapped[datetime]

@@ -1,0 +1,21 @@
+"""Run after restoring a backup, before the server starts: `python -m saltus.restore`."""
+
+from uuid import uuid4
+
+from sqlalchemy import update
+from sqlalchemy.orm import Session
+
+from saltus.database import open_session
+from saltus.shares.service import revoke_all_shares
+from saltus.sync.models import SyncClock
+
+
+def start_new_epoch(db: Session) -> None:
+    """Make every device upload its records again, and end access that the backup brought back."""
+    db.execute(update(SyncClock).values(epoch=uuid4()))
+    revoke_all_shares(db)
+
+
+if __name__ == "__main__":
+    with open_session() as session, session.begin():
+        start_new_epoch(session)
