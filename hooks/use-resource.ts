@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 
 type ResourceState<Value> =
-  | { status: 'loading' }
-  | { status: 'failed' }
-  | { status: 'ready'; value: Value };
+  { status: 'loading' } | { status: 'failed' } | { status: 'ready'; value: Value };
 
 /** Calls `load` on the first render, and again only on `retry`. */
 export function useResource<Value>(

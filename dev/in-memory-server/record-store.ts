@@ -117,7 +117,8 @@ export function createRecordStore(accounts: AccountStore) {
     },
     removeOwnedRecords(ownerId: string) {
       for (const athlete of listRecords('athlete')) {
-        if (athlete.ownerId === ownerId) removeRecord('athlete', athlete.id, ownerId, advanceClock());
+        if (athlete.ownerId === ownerId)
+          removeRecord('athlete', athlete.id, ownerId, advanceClock());
       }
     },
   };

@@ -4,26 +4,45 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 
 import { Root } from '@/app/root';
 import type { StackParams } from '@/app/routes';
+import { createInMemoryServer, type InMemoryServer } from '@/dev/in-memory-server';
 import { rememberSimulatedMat } from '@/dev/mat/remember-simulated-mat';
 import { TEST_ASSESSOR_ID } from '@/dev/testing/builders';
 import { createTestServices, type TestServices } from '@/dev/testing/test-services';
-import { openDatabase, type Database } from '@/lib/database/database';
+import { createAccountDatabases } from '@/lib/auth/account-databases';
+import { loadAuth } from '@/lib/auth/auth';
+import type { Database } from '@/lib/database/database';
 
-/**
- * The account's file, through a second handle. Its writes do not refresh a rendered screen, so
- * arrange data before `renderApp`.
- */
-export async function createTestDevice(): Promise<TestDevice> {
-  const services = createTestServices();
-  const database = await openDatabase({
-    driver: await services.databaseFiles.open(`saltus-${TEST_ASSESSOR_ID}.db`),
-    assessorId: TEST_ASSESSOR_ID,
-    createId: services.createId,
-  });
-  return { services, database };
+export const TEST_LOGIN = {
+  email: 'dana.reyes@example.com',
+  password: 'correct-horse-battery',
+  displayName: 'Dana Reyes',
+};
+
+export type TestDevice = {
+  services: TestServices;
+  /**
+   * The account's file, through a second handle. Its writes do not refresh a rendered screen, so
+   * arrange data before `renderApp`.
+   */
+  database: Database;
+  /** It accepts uploads; `server.failRequests('offline')` keeps them in the queue. */
+  server: InMemoryServer;
+};
+
+type DeviceOptions = { isSignedIn?: boolean; isVerified?: boolean };
+
+/** A device, and a server that has the account of `TEST_LOGIN`. */
+export async function createTestDevice({
+  isSignedIn = true,
+  isVerified = true,
+}: DeviceOptions = {}): Promise<TestDevice> {
+  const server = createInMemoryServer();
+  const services = createTestServices(server);
+  server.accounts.signUp(TEST_LOGIN, { id: TEST_ASSESSOR_ID, emailVerified: isVerified });
+  if (isSignedIn) await (await loadAuth(services)).signIn(TEST_LOGIN);
+  const database = await createAccountDatabases(services).open(TEST_ASSESSOR_ID);
+  return { services, database, server };
 }
-
-export type TestDevice = { services: TestServices; database: Database };
 
 type Route = { [Name in keyof StackParams]: [Name, StackParams[Name]] }[keyof StackParams];
 
@@ -33,7 +52,7 @@ type RenderOptions = {
   isMatConnected?: boolean;
 };
 
-/** Renders the whole app, signed in. */
+/** Renders the whole app. */
 export async function renderApp({ services }: TestDevice, options: RenderOptions = {}) {
   const { route, isMatConnected } = options;
   const navigationRef = createRef<NavigationContainerRef<StackParams>>();

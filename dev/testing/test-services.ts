@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createInMemoryServer } from '@/dev/in-memory-server';
 import { createSimulatedMat } from '@/dev/mat/simulated-mat';
 import { createMemoryDriver } from '@/dev/testing/memory-driver';
 import { createMemoryStorage } from '@/dev/testing/memory-storage';
@@ -9,7 +10,7 @@ import type { DatabaseFiles, DatePickerProps, LocalFile, Services } from '@/lib/
 export type TestServices = ReturnType<typeof createTestServices>;
 
 /** Stand-ins whose functions are Jest mocks. Render them twice to simulate a restart. */
-export function createTestServices() {
+export function createTestServices(server = createInMemoryServer()) {
   /** The content of each written file by URI: text, or the HTML of a PDF. */
   const fileContents = new Map<string, string>();
 
@@ -20,11 +21,7 @@ export function createTestServices() {
   }
 
   const services = {
-    server: {
-      url: 'https://api.example.com',
-      httpAdapter: () => Promise.reject(new Error('Network Error')),
-      openWebSocket: () => ({ close: jest.fn(), send: jest.fn() }) as unknown as WebSocket,
-    },
+    server: server.connection,
     databaseFiles: createMemoryDatabaseFiles(),
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
@@ -61,7 +58,7 @@ export function createTestServices() {
   return { ...services, fileContents };
 }
 
-function createMemoryDatabaseFiles(): DatabaseFiles {
+function createMemoryDatabaseFiles(): DatabaseFiles & { listFileNames(): string[] } {
   const drivers = new Map<string, SqlDriver>();
   return {
     async open(fileName) {
@@ -70,5 +67,6 @@ function createMemoryDatabaseFiles(): DatabaseFiles {
       return driver;
     },
     remove: async (fileName) => void drivers.delete(fileName),
+    listFileNames: () => [...drivers.keys()],
   };
 }

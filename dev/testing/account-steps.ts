@@ -1,0 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { TEST_LOGIN } from '@/dev/testing/render-app';
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function submitSignIn({ email, password } = TEST_LOGIN): Promise<void> {
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
