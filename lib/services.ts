@@ -111,5 +111,6 @@ export type Services = {
   DatePicker: ComponentType<DatePickerProps>;
   /** BCP 47 tag for number formats. */
   locale: string;
+  appVersion: string;
   createId(): string;
 };

@@ -44,6 +44,7 @@ export function createDeviceServices(serverUrl: string, matTransport: MatTranspo
     pdfRenderer,
     DatePicker,
     locale: getLocales()[0].languageTag,
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
     createId: randomUUID,
   };
 }
