@@ -12,6 +12,7 @@ it.each([
   ['formatPercent', 4, '4.0'],
   ['formatIndicator', 79.97, '80'],
   ['formatIndicator', -6.25, '−6.3'],
+  ['formatSignedIndicator', 20, '+20'],
   ['formatChange', 6.5, '+6.5'],
   ['formatChange', -0.04, '0.0'],
   ['formatBodyMeasure', 72.5, '72.5'],

@@ -25,6 +25,8 @@ export type Formatter = {
   formatPercent: FormatValue;
   /** A percentage without a trailing zero: "80", "13.3". */
   formatIndicator: FormatValue;
+  /** "+15.7", "+20" */
+  formatSignedIndicator: FormatValue;
   /** A signed percentage: "+6.5", "−8.5", "0.0". */
   formatChange: FormatValue;
   /** Body mass or body height: "68", "72.5". */
@@ -62,11 +64,6 @@ export function createFormatter({ locale, heightUnit }: FormatterOptions): Forma
     return `${isPositive ? '+' : ''}${formatNumber(value, decimalCount)}`;
   }
 
-  function formatWithoutTrailingZero(value: number | null): string {
-    const isWhole = value !== null && Number.isInteger(roundToDecimals(value, 1));
-    return formatNumber(value, isWhole ? 0 : 1);
-  }
-
   const heightDecimalCount = heightUnit === 'cm' ? 1 : 0;
 
   function convertHeight(heightCm: number | null): number | null {
@@ -87,9 +84,15 @@ export function createFormatter({ locale, heightUnit }: FormatterOptions): Forma
     formatEnergy: (energyJ) => formatNumber(energyJ, 1),
     formatRatio: (ratio) => formatNumber(ratio, 2),
     formatPercent: (valuePct) => formatNumber(valuePct, 1),
-    formatIndicator: formatWithoutTrailingZero,
+    formatIndicator: (valuePct) => formatNumber(valuePct, countShortDecimals(valuePct)),
+    formatSignedIndicator: (valuePct) => formatSigned(valuePct, countShortDecimals(valuePct)),
     formatChange: (changePct) => formatSigned(changePct, 1),
-    formatBodyMeasure: formatWithoutTrailingZero,
+    formatBodyMeasure: (value) => formatNumber(value, countShortDecimals(value)),
     formatNumber,
   };
+}
+
+/** One decimal, or none when it would be zero. */
+function countShortDecimals(value: number | null): number {
+  return value !== null && Number.isInteger(roundToDecimals(value, 1)) ? 0 : 1;
 }

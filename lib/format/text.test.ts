@@ -1,4 +1,4 @@
-import { formatCount, formatList } from '@/lib/format/text';
+import { attachUnits, formatCount, formatList } from '@/lib/format/text';
 
 it.each([
   [0, '0 sessions'],
@@ -14,4 +14,8 @@ it.each([
   [['SJ', 'CMJ', 'Abalakov'], 'SJ, CMJ and Abalakov'],
 ])('lists %j as %s', (items, expected) => {
   expect(formatList(items)).toBe(expected);
+});
+
+it('keeps a number and its unit on one line', () => {
+  expect(attachUnits('34.0 cm in 3 trials')).toBe('34.0\u00A0cm in 3 trials');
 });

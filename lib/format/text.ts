@@ -12,3 +12,8 @@ export function formatList(items: readonly string[]): string {
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Joins each number to its unit with a no-break space, for text that wraps. */
+export function attachUnits(text: string): string {
+  return text.replace(/(\d) (%|cm|mm|ms|kg)/g, '$1\u00A0$2');
+}

@@ -1,0 +1,32 @@
+import { ConfirmDialog } from '@/components/ui';
+import { useDeleteSession } from '@/hooks/use-session-corrections';
+import type { SessionDetail } from '@/lib/database/sessions';
+import { formatDate } from '@/lib/format/dates';
+import { formatCount } from '@/lib/format/text';
+import { hasReport } from '@/lib/report/smart-report';
+
+type DeleteSessionDialogProps = {
+  detail: SessionDetail;
+  onCancel: () => void;
+  onDeleted: () => void;
+};
+
+export function DeleteSessionDialog({ detail, onCancel, onDeleted }: DeleteSessionDialogProps) {
+  const { athlete, session, trials } = detail;
+  const deletion = useDeleteSession(session.id, onDeleted);
+  const contents = `${formatCount(trials.length, 'trial')}${hasReport(session) ? ' and the report' : ''}`;
+
+  return (
+    <ConfirmDialog
+      isVisible
+      title={`Delete the session of ${formatDate(session.startedAt)}?`}
+      message={`This deletes ${contents} of ${athlete.name}, for you and your colleagues. It cannot be undone.`}
+      confirmLabel="Delete"
+      confirmIcon="trash-outline"
+      isDestructive
+      isBusy={deletion.isRunning}
+      onConfirm={() => deletion.run()}
+      onCancel={onCancel}
+    />
+  );
+}

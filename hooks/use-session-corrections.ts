@@ -1,0 +1,59 @@
+import { showToast } from '@/components/ui';
+import type { Action } from '@/hooks/use-action';
+import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import {
+  correctBodyMass,
+  correctTrial,
+  moveSession,
+  updateSessionNotes,
+} from '@/lib/database/session-corrections';
+import { deleteSession } from '@/lib/database/sessions';
+import type { Athlete, Trial } from '@/lib/records';
+
+export function useSaveNotes(sessionId: string, onSaved: () => void): Action<string | null> {
+  return useDatabaseMutation(
+    (transaction, notes: string | null) => updateSessionNotes(transaction, sessionId, notes),
+    { errorMessage: 'The notes were not saved. Try again.', onSuccess: onSaved },
+  );
+}
+
+export function useCorrectBodyMass(sessionId: string, onSaved: () => void): Action<number> {
+  return useDatabaseMutation(
+    (transaction, massKg: number) => correctBodyMass(transaction, sessionId, massKg),
+    { errorMessage: 'The body mass was not saved. Try again.', onSuccess: onSaved },
+  );
+}
+
+/** Discards a counted trial and restores a discarded one. */
+export function useToggleTrial(): Action<Trial> {
+  return useDatabaseMutation(
+    (transaction, trial: Trial) => correctTrial(transaction, trial, !trial.discarded),
+    { errorMessage: 'The trial was not changed. Try again.' },
+  );
+}
+
+export function useMoveSession(
+  sessionId: string,
+  onMoved: (newSessionId: string) => void,
+): Action<Athlete> {
+  return useDatabaseMutation(
+    (transaction, target: Athlete) => moveSession(transaction, sessionId, target),
+    {
+      errorMessage: 'The session was not moved. Try again.',
+      onSuccess(newSessionId) {
+        onMoved(newSessionId);
+        showToast({ tone: 'positive', message: 'Session moved' });
+      },
+    },
+  );
+}
+
+export function useDeleteSession(sessionId: string, onDeleted: () => void): Action<void> {
+  return useDatabaseMutation((transaction) => deleteSession(transaction, sessionId), {
+    errorMessage: 'The session was not deleted. Try again.',
+    onSuccess() {
+      onDeleted();
+      showToast({ message: 'Session deleted' });
+    },
+  });
+}
