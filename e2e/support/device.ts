@@ -1,4 +1,4 @@
-import { expect, type BrowserContext, type Page, type Route } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
 
 import type { Login } from '@/dev/backend';
 import { rememberSimulatedMat } from '@/dev/mat/remember-simulated-mat';
@@ -31,6 +31,7 @@ export async function openDevice(
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+  await page.addInitScript(overrideNavigatorOnLine);
   await page.goto(`${appServer.url}/?controls=off`);
 
   const getTab = (name: TabName) => page.getByRole('tab', { name });
@@ -59,19 +60,21 @@ export async function openDevice(
     },
 
     async setOffline(isOffline) {
-      appServer.setWebSocketsAllowed(!isOffline);
-      if (isOffline) await context.route(isOnDeviceUrl, fulfillOutsideBrowser);
-      await context.setOffline(isOffline);
-      if (!isOffline) await context.unroute(isOnDeviceUrl, fulfillOutsideBrowser);
+      appServer.setOffline(isOffline);
+      await page.evaluate(setNavigatorOffline, isOffline);
     },
   };
 }
 
-/** On a phone, the bundle and the PDF renderer need no network. */
-function isOnDeviceUrl(url: URL): boolean {
-  return !url.pathname.startsWith('/api/');
+/** Runs in the page. Playwright's own offline mode would also block a reload of the app. */
+function overrideNavigatorOnLine(): void {
+  Object.defineProperty(navigator, 'onLine', {
+    get: () => sessionStorage.getItem('isOffline') !== 'true',
+  });
 }
 
-async function fulfillOutsideBrowser(route: Route): Promise<void> {
-  await route.fulfill({ response: await route.fetch() });
+/** Runs in the page. */
+function setNavigatorOffline(isOffline: boolean): void {
+  sessionStorage.setItem('isOffline', String(isOffline));
+  dispatchEvent(new Event(isOffline ? 'offline' : 'online'));
 }

@@ -58,7 +58,6 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         uncaughtErrors.push(event.error().stack || event.error().message);
       });
       cleanups.push(async () => {
-        await context.unrouteAll({ behavior: 'ignoreErrors' });
         await context.close();
         await appServer.stop();
       });
