@@ -1,3 +1,64 @@
-export function SmartReportScreen() {
-  return null;
+import type { StackScreenProps } from '@/app/routes';
+import { ReportContent } from '@/components/results/report-content';
+import {
+  ActionButton,
+  ErrorView,
+  LoadingRows,
+  MessageView,
+  ScreenLayout,
+  StackHeader,
+} from '@/components/ui';
+import { useCloseWhenRemoved } from '@/hooks/use-close-when-removed';
+import { useIsOwner } from '@/hooks/use-is-owner';
+import { useLayout } from '@/hooks/use-layout';
+import { useReportDetail } from '@/hooks/use-report-detail';
+import { formatDate } from '@/lib/format/dates';
+import { hasReport } from '@/lib/report/smart-report';
+
+export function SmartReportScreen({ navigation, route }: StackScreenProps<'SmartReport'>) {
+  const { sessionId } = route.params;
+  const { data: detail, isError, refetch } = useReportDetail(sessionId);
+  const isOwner = useIsOwner(detail?.session);
+  const isSplit = useLayout() === 'split';
+  useCloseWhenRemoved(detail === null, 'This session is no longer available.');
+
+  // Replaces this screen when the result is not below it, so that deleting or moving the session
+  // there never returns to its report.
+  const openResult = () => navigation.popTo('SessionResult', { sessionId });
+
+  function renderContent() {
+    if (isError) return <ErrorView onRetry={() => void refetch()} />;
+    if (!detail) return <LoadingRows rowCount={3} rowHeight={180} />;
+    if (hasReport(detail.session)) return <ReportContent source={detail} />;
+    return (
+      <MessageView
+        icon="document-text-outline"
+        title="No report for this session"
+        message="A report is written when a Smart session is finished."
+        action={{ label: 'Open trials', onPress: openResult }}
+      />
+    );
+  }
+
+  const subtitleParts = detail && [
+    detail.athlete.name,
+    formatDate(detail.session.startedAt),
+    !isOwner && 'Shared · read-only',
+  ];
+
+  return (
+    <ScreenLayout
+      width={isSplit ? 'full' : 'content'}
+      header={
+        <StackHeader
+          title="Smart report"
+          subtitle={subtitleParts?.filter(Boolean).join(' · ')}
+          onBack={navigation.goBack}
+          actions={<ActionButton variant="text" icon="list" label="Trials" onPress={openResult} />}
+        />
+      }
+    >
+      {renderContent()}
+    </ScreenLayout>
+  );
 }

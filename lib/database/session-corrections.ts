@@ -4,7 +4,7 @@ import { regenerateReport } from '@/lib/database/reports';
 import { deleteSession, getSessionDetail, type SessionDetail } from '@/lib/database/sessions';
 import { listSessionTrials, setTrialDiscarded } from '@/lib/database/trials';
 import { calculateEnergyJ } from '@/lib/metrics/measures';
-import type { Athlete, Trial } from '@/lib/records';
+import type { Athlete, Session, Trial } from '@/lib/records';
 
 export function updateSessionNotes(
   transaction: Transaction,
@@ -59,21 +59,40 @@ export async function moveSession(
   if (!detail) throw new Error(`session id=${sessionId} does not exist`);
 
   const massKg = selectMovedMassKg(detail, targetAthlete);
-  const sessionCopy = await insertRecord(transaction, 'session', {
-    ...detail.session,
-    id: transaction.createId(),
-    athleteId: targetAthlete.id,
-    massKgAtTest: massKg,
-  });
-  const trialCopies = detail.trials.map((trial) => ({
-    ...trial,
-    id: transaction.createId(),
-    sessionId: sessionCopy.id,
-    athleteId: targetAthlete.id,
-    energyJ: calculateEnergyJ(trial.flightMs, massKg),
-  }));
-  await insertRecords(transaction, 'trial', trialCopies);
-  await regenerateReport(transaction, sessionCopy.id);
+  const original = {
+    session: { ...detail.session, massKgAtTest: massKg },
+    trials: detail.trials.map((trial) => ({
+      ...trial,
+      energyJ: calculateEnergyJ(trial.flightMs, massKg),
+    })),
+  };
+  const copy = await insertSessionCopy(transaction, original, targetAthlete.id);
   await deleteSession(transaction, sessionId);
-  return sessionCopy.id;
+  return copy.id;
+}
+
+/** Stores and queues a session, its trials and its report under new ids. */
+export async function insertSessionCopy(
+  transaction: Transaction,
+  { session, trials }: Pick<SessionDetail, 'session' | 'trials'>,
+  athleteId: string,
+): Promise<Session> {
+  const copy = await insertRecord(transaction, 'session', {
+    ...session,
+    id: transaction.createId(),
+    athleteId,
+    deleted: false,
+  });
+  await insertRecords(
+    transaction,
+    'trial',
+    trials.map((trial) => ({
+      ...trial,
+      id: transaction.createId(),
+      sessionId: copy.id,
+      athleteId,
+    })),
+  );
+  await regenerateReport(transaction, copy.id);
+  return copy;
 }
