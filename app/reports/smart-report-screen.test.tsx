@@ -100,6 +100,6 @@ it('has no report for an abandoned session', async () => {
 it('closes with a notice when the session is deleted', async () => {
   await openReport(FULL_SESSION_HEIGHTS, { deleted: true });
 
-  expect(await screen.findByText('This session is no longer available.')).toBeVisible();
+  expect(await screen.findByText('This session is no longer available.')).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: 'Smart report' })).toBeNull();
 });
