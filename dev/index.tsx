@@ -5,8 +5,9 @@ import { Platform } from 'react-native';
 
 import { Root } from '@/app/root';
 import { createBrowserServices } from '@/dev/browser/services';
+import { ControlPanel } from '@/dev/control-panel/control-panel';
 import { createSimulatedMat } from '@/dev/mat/simulated-mat';
-import { connectNetworkSwitch } from '@/dev/network-switch';
+import { connectNetworkSwitch, networkSwitch } from '@/dev/network-switch';
 import { createDeviceServices, getServerUrl } from '@/lib/device/services';
 
 const isBrowser = Platform.OS === 'web';
@@ -20,8 +21,17 @@ const services = connectNetworkSwitch(
 // Playwright drives the mat through this global.
 Object.assign(globalThis, { simulatedMat });
 
+const hasControls = !isBrowser || new URLSearchParams(location.search).get('controls') !== 'off';
+
 function DevelopmentApp() {
-  return <Root services={services} />;
+  const app = <Root services={services} />;
+  if (!hasControls) return app;
+
+  return (
+    <ControlPanel mat={simulatedMat} network={networkSwitch}>
+      {app}
+    </ControlPanel>
+  );
 }
 
 registerRootComponent(DevelopmentApp);
