@@ -1,3 +1,10 @@
+CREATE TABLE `recordings` (
+	`session_id` text PRIMARY KEY NOT NULL,
+	`gesture` text NOT NULL,
+	`label` text,
+	`set_index` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `athletes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
