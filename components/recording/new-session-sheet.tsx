@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+
+import { MatBanner } from '@/components/mat/mat-banner';
+import { OptionPanel } from '@/components/recording/option-panel';
+import { SESSION_ROUTES } from '@/lib/recording/session-routes';
+import { BottomSheet, FormTextField } from '@/components/ui';
+import { useMatState } from '@/context/mat-context';
+import { useSetting } from '@/context/settings-context';
+import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import { useFormatter } from '@/hooks/use-formatter';
+import { massKgSchema } from '@/lib/athletes/profile-schema';
+import { startRecording } from '@/lib/database/recordings';
+import type { Athlete, Session } from '@/lib/records';
+
+const formSchema = z.object({ massKg: massKgSchema });
+
+type NewSessionSheetProps = { athlete: Athlete; isVisible: boolean; onClose: () => void };
+
+export function NewSessionSheet({ isVisible, ...props }: NewSessionSheetProps) {
+  // Mounting per opening starts the form from the athlete's current mass.
+  return isVisible && <OpenSheet {...props} />;
+}
+
+function OpenSheet({ athlete, onClose }: Omit<NewSessionSheetProps, 'isVisible'>) {
+  const navigation = useNavigation();
+  const asksForMass = useSetting('bodyMassSource') === 'ask';
+  const matId = useMatState(({ status, mat }) => (status === 'connected' && mat ? mat.id : null));
+  const profileMass = useFormatter().formatBodyMeasure(athlete.massKg);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { massKg: profileMass },
+  });
+
+  const start = useDatabaseMutation(startRecording, {
+    errorMessage: 'The session didn’t start. Try again.',
+    onSuccess(session) {
+      onClose();
+      navigation.navigate(SESSION_ROUTES[session.protocol].recording, { sessionId: session.id });
+    },
+  });
+
+  function startSession(protocol: Session['protocol']) {
+    const run = (massKgAtTest: number) =>
+      start.run({ athleteId: athlete.id, protocol, massKgAtTest, matId });
+    if (asksForMass) void handleSubmit(({ massKg }) => run(massKg))();
+    else run(athlete.massKg);
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title="New session"
+      subtitle={asksForMass ? athlete.name : `${athlete.name} · ${profileMass} kg`}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+    >
+      <MatBanner onNavigate={onClose} />
+      {asksForMass && (
+        <FormTextField
+          control={control}
+          name="massKg"
+          label="Body mass today"
+          unit="kg"
+          inputMode="decimal"
+          selectTextOnFocus
+          returnKeyType="done"
+          onSubmitEditing={Keyboard.dismiss}
+        />
+      )}
+      <OptionPanel
+        icon="list"
+        tone="primary"
+        title="Smart"
+        description="Five guided steps, 15 jumps and an automatic report."
+        onPress={() => startSession('smart')}
+      />
+      <OptionPanel
+        icon="pulse"
+        tone="secondary"
+        title="Manual"
+        description="Any gesture you choose, with every measure for each jump."
+        onPress={() => startSession('manual')}
+      />
+    </BottomSheet>
+  );
+}
