@@ -12,11 +12,11 @@ import { useMatState } from '@/context/mat-context';
 import { useSetting } from '@/context/settings-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useFormatter } from '@/hooks/use-formatter';
-import { massKgSchema } from '@/lib/athletes/profile-schema';
+import { massFieldSchema } from '@/lib/athletes/athlete-schema';
 import { startRecording } from '@/lib/database/recordings';
 import type { Athlete, Session } from '@/lib/records';
 
-const formSchema = z.object({ massKg: massKgSchema });
+const formSchema = z.object({ massKg: massFieldSchema });
 
 type NewSessionSheetProps = { athlete: Athlete; isVisible: boolean; onClose: () => void };
 

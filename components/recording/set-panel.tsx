@@ -27,7 +27,9 @@ export const SetPanel = memo(function SetPanel({ trials, target }: SetPanelProps
 
   return (
     <Panel isPadded={false}>
-      <MeasureRow measures={listMeasures(lastTrial, isReactiveGesture(target.gesture), formatter)} />
+      <MeasureRow
+        measures={listMeasures(lastTrial, isReactiveGesture(target.gesture), formatter)}
+      />
       <Separator />
       <View style={styles.chart}>
         <View style={styles.caption}>

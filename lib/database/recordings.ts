@@ -1,8 +1,9 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 
+import { getAthlete } from '@/lib/database/athletes';
 import type { Reader, Transaction } from '@/lib/database/database';
 import { listPersonalBests } from '@/lib/database/personal-bests';
-import { updateRecord } from '@/lib/database/record-writes';
+import { insertRecords, updateRecord } from '@/lib/database/record-writes';
 import { regenerateReport } from '@/lib/database/reports';
 import { recordings } from '@/lib/database/schema/recordings';
 import { athletes, sessions, trials } from '@/lib/database/schema/records';
@@ -11,7 +12,7 @@ import { listSessionTrials } from '@/lib/database/trials';
 import { SMART_GESTURES, type SmartGesture } from '@/lib/gestures';
 import { isCountedTrial } from '@/lib/metrics/trials';
 import type { PersonalBest } from '@/lib/recording/highlight';
-import { getFirstSet, type TrialSet } from '@/lib/recording/target';
+import { getFirstSet, type RecordedTrial, type TrialSet } from '@/lib/recording/target';
 import type { Session, Trial } from '@/lib/records';
 
 /** A session in progress that was started on this device. */
@@ -31,6 +32,9 @@ export async function startRecording(
   transaction: Transaction,
   newSession: Parameters<typeof createSession>[1],
 ): Promise<Session> {
+  if (!(await getAthlete(transaction, newSession.athleteId))) {
+    throw new Error(`athlete id=${newSession.athleteId} is deleted or missing`);
+  }
   const session = await createSession(transaction, newSession);
   await saveCurrentSet(transaction, session.id, getFirstSet(session.protocol));
   return session;
@@ -45,6 +49,28 @@ export async function saveCurrentSet(
     .insert(recordings)
     .values({ sessionId, gesture, label, setIndex })
     .onConflictDoUpdate({ target: recordings.sessionId, set: { gesture, label, setIndex } });
+}
+
+/** Leaves out the trials of a session that a sync has removed, which would be orphans. */
+export async function insertTrials(
+  transaction: Transaction,
+  newTrials: RecordedTrial[],
+): Promise<void> {
+  const storedSessions = await transaction.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(
+      inArray(
+        sessions.id,
+        newTrials.map(({ sessionId }) => sessionId),
+      ),
+    );
+  const storedIds = new Set(storedSessions.map(({ id }) => id));
+  await insertRecords(
+    transaction,
+    'trial',
+    newTrials.filter(({ sessionId }) => storedIds.has(sessionId)),
+  );
 }
 
 /** Newest first. */
@@ -130,6 +156,8 @@ export async function endSession(
 }
 
 function listSkippedSteps(sessionTrials: Trial[]): SmartGesture[] {
-  const measuredGestures = new Set(sessionTrials.filter(isCountedTrial).map(({ gesture }) => gesture));
+  const measuredGestures = new Set(
+    sessionTrials.filter(isCountedTrial).map(({ gesture }) => gesture),
+  );
   return SMART_GESTURES.filter((gesture) => !measuredGestures.has(gesture));
 }

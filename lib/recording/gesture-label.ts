@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { GESTURE_NAMES, GESTURES, type Gesture } from '@/lib/gestures';
 import type { GestureLabel } from '@/lib/recording/target';
+import { sanitizeText } from '@/lib/sanitize-text';
 
 export const NAMED_GESTURES = GESTURES.filter((gesture) => gesture !== 'custom');
 
@@ -9,7 +10,7 @@ const DROP_JUMP_PATTERN = /^drop jump,? (\d{1,3}) ?cm$/i;
 
 /** A gesture's name, in any letter case, selects that gesture. Any other text is `custom`. */
 export function parseGestureLabel(text: string): GestureLabel {
-  const label = text.trim().replace(/\s+/g, ' ');
+  const label = sanitizeText(text).trim().replace(/\s+/g, ' ');
   const gesture = NAMED_GESTURES.find(
     (candidate) => GESTURE_NAMES[candidate].toLowerCase() === label.toLowerCase(),
   );
@@ -46,7 +47,10 @@ export function getGestureFormValues({
   label,
 }: GestureLabel): z.input<typeof gestureFormSchema> {
   if (gesture === 'custom') return { label: label ?? '', boxHeightCm: '' };
-  return { label: GESTURE_NAMES[gesture], boxHeightCm: String(parseBoxHeightCm(label ?? '') ?? '') };
+  return {
+    label: GESTURE_NAMES[gesture],
+    boxHeightCm: String(parseBoxHeightCm(label ?? '') ?? ''),
+  };
 }
 
 /** Reactive gestures are judged by their contact time, so they also show RSI. */

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Database, Transaction } from '@/lib/database/database';
-import { insertRecords, updateRecord } from '@/lib/database/record-writes';
-import { saveCurrentSet } from '@/lib/database/recordings';
+import { updateRecord } from '@/lib/database/record-writes';
+import { insertTrials, saveCurrentSet } from '@/lib/database/recordings';
 import { setTrialDiscarded } from '@/lib/database/trials';
 import { advanceDetector, INITIAL_DETECTOR_STATE, type Jump } from '@/lib/mat/jump-detector';
 import type { MatSignal } from '@/lib/mat/mat-events';
@@ -105,7 +105,7 @@ export function createRecorder({ database, createId, ...initial }: RecorderOptio
     const batch = store.getState().trials.filter(({ id }) => pendingTrialIds.has(id));
     if (batch.length === 0) return;
     try {
-      await database.write((transaction) => insertRecords(transaction, 'trial', batch));
+      await database.write((transaction) => insertTrials(transaction, batch));
     } catch (error) {
       store.setState({ unsavedTrialIds: batch.map(({ id }) => id) });
       throw error;

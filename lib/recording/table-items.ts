@@ -16,7 +16,13 @@ export function listTableItems(
 
   for (const [index, trial] of trials.entries()) {
     number += 1;
-    items.push({ type: 'trial', key: trial.id, trial, number, isSuspect: suspectIds.has(trial.id) });
+    items.push({
+      type: 'trial',
+      key: trial.id,
+      trial,
+      number,
+      isSuspect: suspectIds.has(trial.id),
+    });
 
     const isLastOfSet = trials[index + 1]?.setIndex !== trial.setIndex;
     if (!isLastOfSet) continue;
