@@ -24,10 +24,12 @@ export function useCorrectBodyMass(sessionId: string, onSaved: () => void): Acti
   );
 }
 
-/** Discards a counted trial and restores a discarded one. */
-export function useToggleTrial(): Action<Trial> {
+type TrialCorrection = { trial: Trial; discarded: boolean };
+
+export function useCorrectTrial(): Action<TrialCorrection> {
   return useDatabaseMutation(
-    (transaction, trial: Trial) => correctTrial(transaction, trial, !trial.discarded),
+    (transaction, { trial, discarded }: TrialCorrection) =>
+      correctTrial(transaction, trial, discarded),
     { errorMessage: 'The trial was not changed. Try again.' },
   );
 }

@@ -13,6 +13,7 @@ import { useIsOwner } from '@/hooks/use-is-owner';
 import { useLayout } from '@/hooks/use-layout';
 import { useReportDetail } from '@/hooks/use-report-detail';
 import { formatDate } from '@/lib/format/dates';
+import { formatSessionSubtitle } from '@/lib/format/session-subtitle';
 import { hasReport } from '@/lib/report/smart-report';
 
 export function SmartReportScreen({ navigation, route }: StackScreenProps<'SmartReport'>) {
@@ -40,19 +41,21 @@ export function SmartReportScreen({ navigation, route }: StackScreenProps<'Smart
     );
   }
 
-  const subtitleParts = detail && [
-    detail.athlete.name,
-    formatDate(detail.session.startedAt),
-    !isOwner && 'Shared · read-only',
-  ];
-
   return (
     <ScreenLayout
       width={isSplit ? 'full' : 'content'}
       header={
         <StackHeader
           title="Smart report"
-          subtitle={subtitleParts?.filter(Boolean).join(' · ')}
+          subtitle={
+            detail
+              ? formatSessionSubtitle(
+                  detail.athlete.name,
+                  formatDate(detail.session.startedAt),
+                  isOwner,
+                )
+              : undefined
+          }
           onBack={navigation.goBack}
           actions={<ActionButton variant="text" icon="list" label="Trials" onPress={openResult} />}
         />

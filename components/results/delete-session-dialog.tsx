@@ -21,7 +21,7 @@ export function DeleteSessionDialog({ detail, onCancel, onDeleted }: DeleteSessi
       isVisible
       title={`Delete the session of ${formatDate(session.startedAt)}?`}
       message={`This deletes ${contents} of ${athlete.name}, for you and your colleagues. It cannot be undone.`}
-      confirmLabel="Delete"
+      confirmLabel="Delete session"
       confirmIcon="trash-outline"
       isDestructive
       isBusy={deletion.isRunning}
