@@ -1,6 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { ComponentType, ReactNode } from 'react';
 
+import type { Theme } from '@/constants/theme';
 import type { SqlDriver } from '@/lib/database/driver';
 import type { MatTransport } from '@/lib/mat/transport';
 
@@ -59,7 +60,9 @@ export type DatePickerProps = {
   label: string;
   /** Calendar date, YYYY-MM-DD. */
   value: string | null;
+  theme: Theme;
   onChange(value: string): void;
+  onError(error: Error): void;
   /** Renders the control that opens the picker. */
   children(openPicker: () => void): ReactNode;
 };
