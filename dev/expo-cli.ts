@@ -2,8 +2,13 @@ import { execFileSync } from 'node:child_process';
 
 import { getNodeBinaryPath, ROOT_DIRECTORY } from './backend/paths';
 
-/** The project uses no hosted Expo service, and offline mode works with or without internet. */
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_ENVIRONMENT = {
+  // The project uses no hosted Expo service, and offline mode works with or without internet.
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // dev/ belongs to the root TypeScript project. Metro reads its alias from dev/jsconfig.json.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
 
 /** What a release profile of eas.json provides, with an example address. */
 export const RELEASE_ENVIRONMENT = {

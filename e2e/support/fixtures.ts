@@ -3,6 +3,8 @@ import { test as base, expect } from '@playwright/test';
 import { createVerifiedAccount, startTestBackend, type Account, type Backend } from '@/dev/backend';
 import { findFreePort } from '@/dev/backend/ports';
 import { startPrintService } from '@/dev/print-service';
+import { seedAccounts } from '@/dev/seed/seed-accounts';
+import { TEST_LOGINS } from '@/dev/seed/test-logins';
 
 import { startAppServer } from './app-server';
 import { openDevice, type Device, type SafeAreaInsets } from './device';
@@ -18,6 +20,8 @@ type TestFixtures = DeviceOptions & {
   mat: MatDriver;
   /** A new verified account without data. No device is signed in to it. */
   account: Account;
+  /** `device`, signed in as the first test login, with fresh seed data. */
+  seededDevice: Device;
 };
 
 type WorkerFixtures = {
@@ -74,6 +78,16 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   page: async ({ device }, use) => use(device.page),
   mat: async ({ device }, use) => use(device.mat),
   account: async ({ backend }, use) => use(await createVerifiedAccount(backend)),
+
+  seededDevice: async ({ backend, device }, use) => {
+    // An earlier test of this worker may have seeded and changed these accounts.
+    await backend.query('DELETE FROM accounts WHERE email = ANY($1)', [
+      TEST_LOGINS.map(({ email }) => email),
+    ]);
+    await seedAccounts(backend);
+    await device.signIn(TEST_LOGINS[0]);
+    await use(device);
+  },
 });
 
 export { expect };
