@@ -10,7 +10,8 @@ const NOW = new Date(2027, 0, 11, 12);
 it.each([
   [new Date(2027, 0, 11, 0, 5), 'Today'],
   [new Date(2027, 0, 8), '8 Jan'],
-  [new Date(2026, 11, 28), '28 Dec 2026'],
+  [new Date(2026, 11, 28), '28 Dec'],
+  [new Date(2026, 4, 3), '3 May 2026'],
 ])('shows %s as %s', (date, expected) => {
   expect(formatRelativeDate(date.toISOString(), NOW)).toBe(expected);
 });

@@ -1,12 +1,22 @@
-import { differenceInYears, format, isSameDay, isSameYear, parseISO } from 'date-fns';
+import {
+  differenceInMonths,
+  differenceInYears,
+  format,
+  isSameDay,
+  isSameYear,
+  parseISO,
+} from 'date-fns';
 
 // Each function takes an ISO 8601 time or calendar date. `parseISO` reads a calendar date in the
 // device's time zone, so it never shifts by a day as it does with `new Date`.
 
-/** "8 Jan", or "28 Dec 2026" in another year than `now`. */
+const MAX_MONTHS_WITHOUT_YEAR = 6;
+
+/** "8 Jan" in the year of `now` or the six months before it, else "3 May 2026". */
 export function formatShortDate(isoDate: string, now = new Date()): string {
   const date = parseISO(isoDate);
-  return isSameYear(date, now) ? format(date, 'd MMM') : formatDate(isoDate);
+  const isRecent = Math.abs(differenceInMonths(now, date)) < MAX_MONTHS_WITHOUT_YEAR;
+  return isRecent || isSameYear(date, now) ? format(date, 'd MMM') : formatDate(isoDate);
 }
 
 /** "Today", else as `formatShortDate`. */
