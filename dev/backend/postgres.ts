@@ -51,9 +51,15 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  const name = getDatabaseName(databaseUrl);
   const serverUrl = replaceDatabaseName(databaseUrl, 'postgres');
-  await queryDatabase(serverUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+  // WITH (FORCE) fails for a role that is not a superuser while autovacuum is connected.
+  await queryDatabase(
+    serverUrl,
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
+  );
+  await queryDatabase(serverUrl, `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
 }
 
 function getDatabaseName(databaseUrl: string): string {
