@@ -9,10 +9,10 @@ import { useAuthForm } from '@/hooks/use-auth-form';
 import { confirmPasswordReset, requestPasswordReset } from '@/lib/api/auth';
 import { resetConfirmSchema } from '@/lib/auth/form-schemas';
 
-type NewPasswordFormProps = { email: string; onSignedIn?: () => void };
+type NewPasswordFormProps = { email: string };
 
 /** Sets a new password with the code that was mailed to `email`, then signs in. */
-export function NewPasswordForm({ email, onSignedIn }: NewPasswordFormProps) {
+export function NewPasswordForm({ email }: NewPasswordFormProps) {
   const auth = useAuth();
   // A code is single-use, so a retry after a failed sign-in must not send it again.
   const savedPassword = useRef<string | null>(null);
@@ -25,7 +25,6 @@ export function NewPasswordForm({ email, onSignedIn }: NewPasswordFormProps) {
         savedPassword.current = password;
       }
       await auth.signIn({ email, password });
-      onSignedIn?.();
     },
   });
 

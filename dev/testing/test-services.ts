@@ -52,6 +52,7 @@ export function createTestServices(server = createInMemoryServer()) {
     },
     DatePicker: ({ children, onChange }: DatePickerProps) => children(() => onChange('2003-03-14')),
     locale: 'en-GB',
+    appVersion: '1.0.0',
     createId: randomUUID,
   } satisfies Services;
 

@@ -1,0 +1,13 @@
+import { countUnsyncedRecords } from '@/lib/database/backup-summary';
+import type { Reader } from '@/lib/database/database';
+import { listUnfinishedSessions } from '@/lib/database/recordings';
+import { formatCount } from '@/lib/format/text';
+
+/** Names what only this device holds, such as "3 changes". Empty when the file can be removed. */
+export async function listUnsentWork(reader: Reader): Promise<string[]> {
+  const counts: [number, string][] = [
+    [await countUnsyncedRecords(reader), 'change'],
+    [(await listUnfinishedSessions(reader)).length, 'unfinished session'],
+  ];
+  return counts.filter(([count]) => count > 0).map(([count, noun]) => formatCount(count, noun));
+}
