@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import { useServices } from '@/context/services-context';
 import { useAction } from '@/hooks/use-action';
 import { ApiError } from '@/lib/api/api-error';
+import { AccountMismatchError } from '@/lib/auth/auth';
 import { describeAuthError, type ErrorMessages } from '@/lib/auth/error-messages';
 
 type AuthFormOptions<Values extends FieldValues> = {
@@ -38,7 +39,8 @@ export function useAuthForm<Values extends FieldValues>({
     try {
       await onSubmit(values);
     } catch (error) {
-      if (!(error instanceof ApiError)) console.warn('Submitting an account form failed', error);
+      const isExpected = error instanceof ApiError || error instanceof AccountMismatchError;
+      if (!isExpected) console.warn('Submitting an account form failed', error);
       haptics.play('error');
       setErrorMessage(describeAuthError(error, errorMessages));
     }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '@/dev/testing/render-app';
 
@@ -8,6 +8,11 @@ export async function fillField(label: string, text: string): Promise<void> {
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressDialogButton(dialogTitle: string, name: string): Promise<void> {
+  const dialog = await screen.findByLabelText(dialogTitle);
+  fireEvent.press(within(dialog).getByRole('button', { name }));
 }
 
 export async function submitSignIn({ email, password } = TEST_LOGIN): Promise<void> {

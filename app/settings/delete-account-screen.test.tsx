@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillField, pressButton, pressDialogButton } from '@/dev/testing/account-steps';
+import { createTestDevice, renderApp, TEST_LOGIN } from '@/dev/testing/render-app';
+
+async function renderDeleteAccount() {
+  const device = await createTestDevice();
+  await renderApp(device, { route: ['DeleteAccount', undefined] });
+  return device;
+}
+
+async function submitDeletion(password: string) {
+  await fillField('Password', password);
+  await pressButton('Delete my account');
+  await pressDialogButton('Delete everything?', 'Delete');
+}
+
+it('erases the account and its file', async () => {
+  const { server, services } = await renderDeleteAccount();
+
+  await submitDeletion(TEST_LOGIN.password);
+
+  await screen.findByText('Your account was deleted');
+  expect(server.accounts.findAccount(TEST_LOGIN.email)).toBeUndefined();
+  expect(services.databaseFiles.listFileNames()).toEqual([]);
+});
+
+it('reports a wrong password', async () => {
+  await renderDeleteAccount();
+
+  await submitDeletion('wrong-password');
+
+  expect(await screen.findByText('Wrong password. Nothing was deleted.')).toBeOnTheScreen();
+});
+
+it('keeps the file when a captive portal answers', async () => {
+  const { server, services } = await renderDeleteAccount();
+  server.failRequests('captivePortal');
+
+  await submitDeletion(TEST_LOGIN.password);
+
+  await screen.findByText(/Can’t reach Saltus/);
+  expect(services.databaseFiles.listFileNames()).toHaveLength(1);
+});
