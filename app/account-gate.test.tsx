@@ -8,7 +8,8 @@ import { createTestDevice, renderApp } from '@/dev/testing/render-app';
 import { storeAthlete } from '@/dev/testing/test-database';
 import { createAthlete } from '@/lib/database/athletes';
 
-afterEach(() => jest.restoreAllMocks());
+// Both storage faults below are logged.
+const warn = jest.spyOn(console, 'warn').mockImplementation();
 
 it('opens Athletes offline with an expired access token', async () => {
   const device = await createTestDevice();
@@ -24,7 +25,6 @@ it('opens Athletes offline with an expired access token', async () => {
 it('opens the same data on retry after a storage error', async () => {
   const device = await createTestDevice();
   await storeAthlete(device.database, { name: 'Nora Vidal' });
-  jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(device.services.databaseFiles, 'open').mockRejectedValueOnce(new Error('Disk full'));
   render(<Root services={device.services} />);
   await screen.findByText('Saltus can’t open its data');
@@ -39,7 +39,6 @@ it('uploads on return to the foreground after the keychain was locked', async ()
   const { database, server, services } = device;
   await database.write((transaction) => createAthlete(transaction, buildAthleteProfile()));
   server.accounts.expireAccessTokens();
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
   const readKeychain = jest.spyOn(services.secureStorage, 'getItem');
   readKeychain.mockRejectedValue(new Error('Locked'));
   await renderApp(device);
