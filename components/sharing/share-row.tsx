@@ -10,7 +10,11 @@ const STATE_VIEWS: Record<ShareState, { icon: IconName; color: ColorName; text: 
   active: { icon: 'checkmark-circle', color: 'positive', text: 'Has read-only access' },
   pending: { icon: 'time-outline', color: 'caution', text: 'Waiting for their verified account' },
   queued: { icon: 'cloud-upload-outline', color: 'secondary', text: 'Starts at the next sync' },
-  revoking: { icon: 'cloud-upload-outline', color: 'caution', text: 'Access ends at the next sync' },
+  revoking: {
+    icon: 'cloud-upload-outline',
+    color: 'caution',
+    text: 'Access ends at the next sync',
+  },
   rejected: { icon: 'warning', color: 'critical', text: 'Not accepted. Check the address.' },
 };
 

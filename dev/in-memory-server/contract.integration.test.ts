@@ -23,7 +23,11 @@ async function startInMemoryServer(): Promise<Server> {
 
 async function startRealServer(): Promise<Server> {
   const { apiUrl, mailbox, stop } = await startTestBackend();
-  return { connection: { url: apiUrl, httpAdapter: 'http' }, waitForCode: mailbox.waitForCode, stop };
+  return {
+    connection: { url: apiUrl, httpAdapter: 'http' },
+    waitForCode: mailbox.waitForCode,
+    stop,
+  };
 }
 
 const DEVICE_ID = randomUUID();
@@ -65,7 +69,13 @@ async function pushReport(client: ApiClient) {
     id: session.id,
     sessionId: session.id,
     athleteId,
-    indicators: { elasticityPct: 13, armPct: 9, symmetryPct: 80, weakerLeg: 'left', stabilityPct: 96 },
+    indicators: {
+      elasticityPct: 13,
+      armPct: 9,
+      symmetryPct: 80,
+      weakerLeg: 'left',
+      stabilityPct: 96,
+    },
     text: 'Report',
     generatedAt: NOW,
     updatedAt: NOW,
