@@ -14,22 +14,36 @@ export type FieldProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+type FieldLayoutProps = FieldProps & {
+  /** Shown at the end of the label's line. */
+  labelDetail?: string;
+  children: ReactNode;
+};
+
 /** Puts a label above a control, and a hint or an error below it. */
 export function Field({
   label,
+  labelDetail,
   isRequired = false,
   hint,
   error,
   style,
   children,
-}: FieldProps & { children: ReactNode }) {
+}: FieldLayoutProps) {
   const styles = useStyles(createStyles);
 
   return (
     <View style={[styles.field, style]}>
-      <AppText variant="overline" color="textTertiary">
-        {isRequired ? `${label} · required` : label}
-      </AppText>
+      <View style={styles.labels}>
+        <AppText variant="overline" color="textTertiary">
+          {isRequired ? `${label} · required` : label}
+        </AppText>
+        {labelDetail !== undefined && (
+          <AppText variant="footnote" color="textTertiary">
+            {labelDetail}
+          </AppText>
+        )}
+      </View>
       {children}
       {error !== undefined && (
         <View style={styles.error}>
@@ -69,6 +83,7 @@ export function FieldBox({ isFocused = false, hasError = false, children }: Fiel
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     field: { gap: 6 },
+    labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
     error: { flexDirection: 'row', gap: 6 },
     errorText: { flex: 1 },
     // The padding gives way to the wider error edge, so that the content does not move.

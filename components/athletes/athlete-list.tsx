@@ -1,0 +1,114 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type RefreshControlProps,
+} from 'react-native';
+
+import { AthleteRow } from '@/components/athletes/athlete-row';
+import { NoMatchView } from '@/components/athletes/no-match-view';
+import { OwnershipChips } from '@/components/athletes/ownership-chips';
+import {
+  ErrorView,
+  LoadingRows,
+  SearchField,
+  SectionHeader,
+  useBottomInset,
+} from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useSetting } from '@/context/settings-context';
+import { useAthleteSummaries } from '@/hooks/use-athlete-list';
+import type { AthleteFilter, AthleteSummary } from '@/lib/database/athlete-list';
+
+const NO_FILTER: AthleteFilter = { searchText: '', ownership: 'all' };
+const MIN_SPARKLINE_WINDOW_WIDTH = 360;
+
+type AthleteListProps = {
+  selectedAthleteId: string | null;
+  onOpenAthlete: (athleteId: string) => void;
+  banners: ReactNode;
+  refreshControl: ReactElement<RefreshControlProps>;
+};
+
+export function AthleteList({
+  selectedAthleteId,
+  onOpenAthlete,
+  banners,
+  refreshControl,
+}: AthleteListProps) {
+  const listRef = useRef<FlashListRef<AthleteSummary>>(null);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const { rows, isError, loadNextPage, reload } = useAthleteSummaries(filter);
+  const heightUnit = useSetting('heightUnit');
+  const bottomInset = useBottomInset();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_SPARKLINE_WINDOW_WIDTH;
+  const athletes = isError ? [] : (rows ?? []);
+
+  function changeFilter(changes: Partial<AthleteFilter>) {
+    setFilter({ ...filter, ...changes });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function renderEmptyState() {
+    if (isError) return <ErrorView title="The athletes didn’t load" onRetry={reload} />;
+    if (!rows) return <LoadingRows rowCount={6} />;
+    return <NoMatchView filter={filter} onClear={() => changeFilter(NO_FILTER)} />;
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label="Search athletes"
+          value={filter.searchText}
+          onChangeText={(searchText) => changeFilter({ searchText })}
+        />
+      </View>
+      <FlashList
+        ref={listRef}
+        data={athletes}
+        keyExtractor={(athlete) => athlete.id}
+        renderItem={({ item, index }) => (
+          <AthleteRow
+            athlete={item}
+            isFirst={index === 0}
+            isLast={index === athletes.length - 1}
+            isSelected={item.id === selectedAthleteId}
+            isCompact={isCompact}
+            onPress={onOpenAthlete}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {banners}
+            <OwnershipChips filter={filter} onChange={(ownership) => changeFilter({ ownership })} />
+            {athletes.length > 0 && (
+              <SectionHeader title="By name" detail={`Latest CMJ, ${heightUnit}`} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={renderEmptyState()}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        onScrollBeginDrag={Keyboard.dismiss}
+        keyboardShouldPersistTaps="handled"
+        // When enabled, it scrolls the first results of a new search out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: bottomInset + spacing.lg,
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+});

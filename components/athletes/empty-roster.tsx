@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ActionButton, MessageView, Pictogram } from '@/components/ui';
+
+export function EmptyRoster() {
+  const navigation = useNavigation();
+
+  return (
+    <MessageView
+      illustration={<Pictogram gesture="CMJ" />}
+      title="Add your first athlete"
+      message="A name and body mass are all you need to measure a first jump."
+      action={{
+        label: 'Add athlete',
+        icon: 'add',
+        onPress: () => navigation.navigate('AthleteForm', {}),
+      }}
+    >
+      <ActionButton
+        variant="outlined"
+        icon="document-text-outline"
+        label="Import a roster"
+        onPress={() => navigation.navigate('RosterImport')}
+      />
+      <ActionButton
+        variant="text"
+        icon="bluetooth"
+        label="Connect a mat"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Mat' })}
+      />
+    </MessageView>
+  );
+}

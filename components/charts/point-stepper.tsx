@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, IconButton, Touchable } from '@/components/ui';
+import { size, spacing } from '@/constants/theme';
+import { useFormatter } from '@/hooks/use-formatter';
+import { formatSessionValues, listChartSessions, type Chart } from '@/lib/charts/chart';
+import { formatDateTime } from '@/lib/format/dates';
+
+type PointStepperProps = {
+  chart: Chart;
+  sessionId: string;
+  onSelectSession: (sessionId: string) => void;
+  onOpenSession: (sessionId: string) => void;
+};
+
+/** The selected point's value. Its arrows reach points that are too close together to touch. */
+export function PointStepper({
+  chart,
+  sessionId,
+  onSelectSession,
+  onOpenSession,
+}: PointStepperProps) {
+  const formatter = useFormatter();
+  const sessions = listChartSessions(chart);
+  const index = sessions.findIndex((point) => point.sessionId === sessionId);
+  const [previous, selected, next] = [sessions[index - 1], sessions[index], sessions[index + 1]];
+  if (!selected) return null;
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        variant="outlined"
+        icon="chevron-back"
+        iconSize={20}
+        label="Previous result"
+        isDisabled={!previous}
+        onPress={() => previous && onSelectSession(previous.sessionId)}
+      />
+      <Touchable aria-live="polite" onPress={() => onOpenSession(sessionId)} style={styles.result}>
+        <AppText variant="paragraphBold" align="center">
+          {formatSessionValues(chart, sessionId, formatter)}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary" align="center">
+          {`${formatDateTime(selected.startedAt)} · `}
+          <AppText variant="footnote" color="primary">
+            Open session
+          </AppText>
+        </AppText>
+      </Touchable>
+      <IconButton
+        variant="outlined"
+        icon="chevron-forward"
+        iconSize={20}
+        label="Next result"
+        isDisabled={!next}
+        onPress={() => next && onSelectSession(next.sessionId)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
+  result: { flex: 1, minHeight: size.touchTarget, justifyContent: 'center' },
+});
