@@ -2,9 +2,9 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
 import type { TabParams } from '@/app/routes';
+import { SideBarBattery } from '@/components/mat/side-bar-battery';
 import { AppText, Icon, LogoMark, Touchable, type IconName } from '@/components/ui';
 import { size, spacing, type Theme } from '@/constants/theme';
-import { useMatState } from '@/context/mat-context';
 import { useStyles } from '@/context/theme-context';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -78,7 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View role="tablist" style={styles.sideTabs}>
         {tabs}
       </View>
-      <MatBattery />
+      <SideBarBattery />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BirthDateField } from '@/components/athletes/birth-date-field';
 import { OptionalChoiceField } from '@/components/athletes/optional-choice-field';
 import { TeamSuggestions } from '@/components/athletes/team-suggestions';
+import { EMAIL_INPUT, NEXT_KEY } from '@/components/auth/input-props';
 import { FormTextField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { AthleteFormMethods } from '@/hooks/use-athlete-form';
@@ -31,10 +32,9 @@ export function AthleteFields({ form, isNew }: AthleteFieldsProps) {
 
   function getReturnKeyProps(nextField: keyof AthleteInput) {
     return {
-      returnKeyType: 'next',
-      submitBehavior: 'submit',
+      ...NEXT_KEY,
       onSubmitEditing: () => setFocus(nextField),
-    } as const;
+    };
   }
 
   return (
@@ -118,9 +118,7 @@ export function AthleteFields({ form, isNew }: AthleteFieldsProps) {
         name="email"
         label="E-mail"
         placeholder="For sending reports"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT}
         autoComplete="off"
         {...getReturnKeyProps('notes')}
       />

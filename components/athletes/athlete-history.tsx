@@ -7,6 +7,7 @@ import { HistoryRow } from '@/components/athletes/history-row';
 import { LatestReport } from '@/components/athletes/latest-report';
 import { ProfilePanel } from '@/components/athletes/profile-panel';
 import { ProgressCharts } from '@/components/athletes/progress-charts';
+import { UnfinishedSessionBanner } from '@/components/recording/unfinished-session-banner';
 import {
   AppText,
   ErrorView,
@@ -89,6 +90,7 @@ export function AthleteHistory({ athlete, isWide, bottomInset }: AthleteHistoryP
               message={`Shared by ${athlete.ownerName ?? 'a colleague'}`}
             />
           )}
+          {!isWide && <UnfinishedSessionBanner athleteId={athlete.id} />}
           <ProfilePanel athlete={athlete} progress={progress} isWide={isWide} />
           {hasSessions && <ProgressCharts progress={progress} />}
           {isWide && latestReport && <LatestReport report={latestReport} />}

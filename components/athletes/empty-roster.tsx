@@ -1,9 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ActionButton, MessageView, Pictogram } from '@/components/ui';
+import { ActionButton, LoadingRows, MessageView, Pictogram } from '@/components/ui';
+import { useSyncStatus } from '@/context/sync-context';
 
 export function EmptyRoster() {
   const navigation = useNavigation();
+  // On a new device, the account's athletes may still be downloading.
+  const isFirstSync = useSyncStatus(
+    ({ isSyncing, lastSyncedAt, failure }) =>
+      isSyncing && lastSyncedAt === null && failure === null,
+  );
+  if (isFirstSync) return <LoadingRows rowCount={6} />;
 
   return (
     <MessageView

@@ -1,17 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProtocolBadge } from '@/components/results/protocol-badge';
 import { AppText, Badge, Icon, MeasureValue, PanelRow, Touchable } from '@/components/ui';
 import { size, spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { SessionSummary } from '@/lib/database/session-history';
 import { formatDateTime, formatShortDate } from '@/lib/format/dates';
-import { formatCount } from '@/lib/format/text';
-
-const PROTOCOL_BADGES = {
-  smart: { label: 'Smart', tone: 'primary' },
-  manual: { label: 'Manual', tone: 'secondary' },
-} as const;
+import { capitalize, formatCount } from '@/lib/format/text';
 
 const STATUS_BADGES = {
   in_progress: { label: 'In progress', tone: 'caution' },
@@ -38,7 +34,7 @@ export const HistoryRow = memo(function HistoryRow({
   const { id, protocol, status, startedAt, keyResult } = session;
   const statusBadge = STATUS_BADGES[status];
   const label = [
-    `${PROTOCOL_BADGES[protocol].label} session`,
+    `${capitalize(protocol)} session`,
     formatDateTime(startedAt),
     statusBadge?.label,
     keyResult && `${keyResult.name} ${formatter.formatHeightWithUnit(keyResult.heightCm)}`,
@@ -55,7 +51,7 @@ export const HistoryRow = memo(function HistoryRow({
           <AppText variant="smallBold" style={styles.date}>
             {formatShortDate(startedAt)}
           </AppText>
-          <Badge {...PROTOCOL_BADGES[protocol]} />
+          <ProtocolBadge protocol={protocol} />
           {isWide && (
             <AppText
               variant="small"

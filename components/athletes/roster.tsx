@@ -7,9 +7,10 @@ import { AccountBanner } from '@/components/auth/account-banner';
 import { UnfinishedSessionBanner } from '@/components/recording/unfinished-session-banner';
 import { IconButton, TabHeader } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useSyncNow } from '@/context/sync-context';
 import { useTheme } from '@/context/theme-context';
+import { useAction } from '@/hooks/use-action';
 import { useRosterOverview } from '@/hooks/use-athlete-list';
-import { useSyncNow } from '@/hooks/use-sync-now';
 
 type RosterProps = {
   selectedAthleteId: string | null;
@@ -21,7 +22,7 @@ export function Roster({ selectedAthleteId, onOpenAthlete }: RosterProps) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { data: overview } = useRosterOverview();
-  const syncNow = useSyncNow();
+  const syncNow = useAction(useSyncNow(), { errorMessage: 'The sync didn’t finish. Try again.' });
   const isEmpty = overview?.athleteCount === 0;
   const testedToday = overview
     ? `${overview.testedTodayCount} of ${overview.athleteCount} tested today`

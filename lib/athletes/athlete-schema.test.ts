@@ -52,7 +52,7 @@ it.each([
   [{ birthDate: '2003-02-30' }, 'Birth date is not a valid date'],
   [{ birthDate: '1899-12-31' }, 'Birth date must be in 1900 or later'],
   [{ birthDate: '2999-01-01' }, 'Birth date can’t be in the future'],
-  [{ email: 'nora@' }, 'Enter an address such as name@example.com'],
+  [{ email: 'nora@' }, 'Enter an address like name@example.com'],
 ])('rejects %j', (overrides, message) => {
   expect(parseAthlete(overrides).error?.issues).toMatchObject([{ message }]);
 });

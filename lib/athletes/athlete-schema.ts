@@ -2,14 +2,13 @@ import { isFuture, parseISO } from 'date-fns';
 import { z } from 'zod';
 
 import { LIMITS } from '@/constants/limits';
+import { emailSchema } from '@/lib/email-schema';
 import type { AthleteProfile } from '@/lib/records';
 import { sanitizeText } from '@/lib/sanitize-text';
 
 export const MIN_BIRTH_DATE = '1900-01-01';
 
-const MAX_EMAIL_LENGTH = 254;
 const DECIMAL_PATTERN = /^\d+([.,]\d*)?$/;
-const EMAIL_MESSAGE = 'Enter an address such as name@example.com';
 
 /** Accepts a point or a comma in every locale. NaN unless the whole text is one number. */
 export function parseDecimal(text: string): number {
@@ -71,9 +70,7 @@ export const athleteSchema = z.object({
   sex: z.enum(['F', 'M', 'other']).nullable(),
   dominantLeg: z.enum(['left', 'right']).nullable(),
   team: createTextSchema('Team', LIMITS.nameLength).transform(convertEmptyToNull),
-  email: createTextSchema('E-mail', MAX_EMAIL_LENGTH)
-    .transform(convertEmptyToNull)
-    .pipe(z.email(EMAIL_MESSAGE).nullable()),
+  email: z.string().trim().transform(convertEmptyToNull).pipe(emailSchema.nullable()),
   notes: createTextSchema('Notes', LIMITS.notesLength).transform(convertEmptyToNull),
 }) satisfies z.ZodType<AthleteProfile>;
 
