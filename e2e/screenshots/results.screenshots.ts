@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { createRandom } from '@/dev/seed/random';
-import { recordHistory } from '@/dev/seed/history';
-import { COACH_SQUAD } from '@/dev/seed/squads';
 import { buildAthleteProfile, buildSession, buildTrial } from '@/dev/testing/builders';
 import { buildJump, buildSmartJumps } from '@/dev/testing/smart-trials';
 import { openSyncDevice } from '@/dev/testing/sync-device';
 import { createAthlete } from '@/lib/database/athletes';
-import type { Transaction } from '@/lib/database/database';
 import { insertSessionCopy } from '@/lib/database/session-corrections';
 import { calculateQ } from '@/lib/metrics/measures';
 import type { Session, Trial } from '@/lib/records';
@@ -17,45 +13,35 @@ import { test as base } from './fixtures';
 const LONG_NAME = 'María de los Ángeles Fernández-Villaverde y Rodríguez de la Fuente';
 
 type ResultFixtures = {
-  /** Uploads what `storeRecords` writes, signs in and opens the athlete's latest session. */
-  openSession(
-    athleteName: string,
-    storeRecords: (transaction: Transaction) => Promise<void>,
-  ): Promise<void>;
+  /** Uploads an athlete with one session to a new account, signs in and opens the session. */
+  showSession(name: string, fields: Partial<Session>, jumps: Partial<Trial>[]): Promise<void>;
 };
 
 const test = base.extend<ResultFixtures>({
-  openSession: async ({ account, backend, device, page }, use) => {
-    await use(async (athleteName, storeRecords) => {
+  showSession: async ({ account, backend, device, page }, provide) => {
+    await provide(async (name, fields, jumps) => {
+      const session = buildSession({ endedAt: '2027-01-11T09:31:00.000Z', ...fields });
+      const trials = jumps.map((jump, order) => buildTrial({ ...jump, order }));
       const uploader = await openSyncDevice(backend, account);
-      await uploader.database.write(storeRecords);
+      await uploader.database.write(async (transaction) => {
+        const athlete = await createAthlete(transaction, buildAthleteProfile({ name }));
+        await insertSessionCopy(transaction, { session, trials }, athlete.id);
+      });
       await uploader.sync();
       await device.signIn(account);
-      await page.getByRole('button', { name: athleteName }).first().click();
-      await page
-        .getByRole('button', { name: /, (Smart|Manual)/ })
-        .first()
-        .click();
-      await page.getByText('Valid trials').waitFor();
+      await openLatestSession(page, name);
     });
   },
 });
 
-async function storeSquad(transaction: Transaction): Promise<void> {
-  const latestStartedAt = new Date(transaction.timestamp);
-  for (const { profile, team, history } of COACH_SQUAD.slice(0, 4)) {
-    const athlete = await createAthlete(transaction, buildAthleteProfile({ ...profile, team }));
-    await recordHistory(transaction, athlete, { ...history, latestStartedAt }, createRandom(1));
-  }
-}
-
-function storeOneSession(name: string, fields: Partial<Session>, jumps: Partial<Trial>[]) {
-  return async (transaction: Transaction) => {
-    const athlete = await createAthlete(transaction, buildAthleteProfile({ name }));
-    const session = buildSession({ endedAt: '2027-01-11T09:31:00.000Z', ...fields });
-    const trials = jumps.map((jump, order) => buildTrial({ ...jump, order }));
-    await insertSessionCopy(transaction, { session, trials }, athlete.id);
-  };
+async function openLatestSession(page: Page, athleteName: string): Promise<void> {
+  await page.getByRole('searchbox').fill(athleteName);
+  await page.getByRole('button', { name: athleteName }).first().click();
+  await page
+    .getByRole('button', { name: /^(Smart|Manual) session, / })
+    .first()
+    .click();
+  await page.getByText('Valid trials').waitFor();
 }
 
 function buildReactiveJump(
@@ -77,8 +63,8 @@ function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-test('Smart result and report', async ({ openSession, page, captureScreen }) => {
-  await openSession('Nora Vidal', storeSquad);
+test('Smart result and report', async ({ seededDevice: { page }, captureScreen }) => {
+  await openLatestSession(page, 'Nora Vidal');
   await captureScreen('result-smart');
   await scrollDown(page, 600);
   await captureScreen('result-smart-trials');
@@ -89,8 +75,8 @@ test('Smart result and report', async ({ openSession, page, captureScreen }) => 
   await captureScreen('report-progress');
 });
 
-test('corrections', async ({ openSession, page, captureScreen }) => {
-  await openSession('Nora Vidal', storeSquad);
+test('corrections', async ({ seededDevice: { page }, captureScreen }) => {
+  await openLatestSession(page, 'Nora Vidal');
 
   await pressButton(page, 'Edit notes');
   await captureScreen('result-notes');
@@ -115,7 +101,7 @@ test('corrections', async ({ openSession, page, captureScreen }) => {
   await captureScreen('result-moved');
 });
 
-test('reactive tests', async ({ openSession, page, captureScreen }) => {
+test('reactive tests', async ({ showSession, page, captureScreen }) => {
   const hops = [32.1, 33.4, 33.3, 35, 34.1, 33, 31.6, 30.9, 30.2].map((heightCm, index) =>
     buildReactiveJump(heightCm, 198 + index * 8, { gesture: 'RJ' }),
   );
@@ -134,7 +120,7 @@ test('reactive tests', async ({ openSession, page, captureScreen }) => {
   );
   const jumps = [...hops, { gesture: 'RJ', flightMs: 62 } as const, ...longSeries, ...dropJumps];
 
-  await openSession('Idris Bello', storeOneSession('Idris Bello', {}, jumps));
+  await showSession('Idris Bello', {}, jumps);
   await captureScreen('result-reactive');
   await scrollDown(page, 700);
   await captureScreen('result-reactive-sets');
@@ -142,7 +128,7 @@ test('reactive tests', async ({ openSession, page, captureScreen }) => {
   await captureScreen('result-reactive-trials');
 });
 
-test('skipped step and marked trials', async ({ openSession, page, captureScreen }) => {
+test('skipped step and marked trials', async ({ showSession, page, captureScreen }) => {
   const jumps: Partial<Trial>[] = [
     ...buildSmartJumps({ SJ: [31, 32.4, 60] }),
     { gesture: 'SJ', ...buildJump(3), discarded: true, discardReason: 'rebound' },
@@ -152,7 +138,7 @@ test('skipped step and marked trials', async ({ openSession, page, captureScreen
   ];
   const session: Partial<Session> = { protocol: 'smart', skippedGestures: ['CMJ_R', 'ABK'] };
 
-  await openSession(LONG_NAME, storeOneSession(LONG_NAME, session, jumps));
+  await showSession(LONG_NAME, session, jumps);
   await captureScreen('result-marked');
   await scrollDown(page, 600);
   await captureScreen('result-marked-trials');
@@ -161,12 +147,14 @@ test('skipped step and marked trials', async ({ openSession, page, captureScreen
   await captureScreen('report-skipped');
 });
 
-test('abandoned session', async ({ openSession, captureScreen }) => {
+test('abandoned session', async ({ showSession, captureScreen }) => {
   const jumps = buildSmartJumps({ SJ: [29.7, 30.5] });
 
-  await openSession(
-    'Zoe Lindahl',
-    storeOneSession('Zoe Lindahl', { protocol: 'smart', status: 'abandoned' }, jumps),
-  );
+  await showSession('Zoe Lindahl', { protocol: 'smart', status: 'abandoned' }, jumps);
   await captureScreen('result-abandoned');
+});
+
+test('shared athlete', async ({ seededDevice: { page }, captureScreen }) => {
+  await openLatestSession(page, 'Lucas Brandt');
+  await captureScreen('result-shared');
 });
