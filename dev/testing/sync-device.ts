@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Backend, Login } from '@/dev/backend';
 import { createMemoryDriver } from '@/dev/testing/memory-driver';
@@ -50,6 +51,10 @@ export async function openSyncDevice(
     database,
     connection,
     api,
-    sync: (overrides) => synchronize({ database, api: { ...api, ...overrides } }),
+    async sync(overrides) {
+      // sql.js blocks the event loop. Yielding lets Node drop the sockets that closed meanwhile.
+      await sleep(1);
+      await synchronize({ database, api: { ...api, ...overrides } });
+    },
   };
 }

@@ -3,9 +3,18 @@ import { and, desc, eq, exists, isNull, or, type SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '@/lib/database/database';
 import { athletes, sessions } from '@/lib/database/schema/records';
 import { conflicts } from '@/lib/database/schema/sync';
+import { getStoredRecords } from '@/lib/database/stored-records';
 import { enqueueRecords } from '@/lib/database/upload-queue';
+import type { Athlete, Session } from '@/lib/records';
 
 export type Conflict = typeof conflicts.$inferSelect;
+
+/** A conflict with the records that it concerns, as they are now. */
+export type ConflictDetail = Conflict & {
+  athlete: Athlete | null;
+  session: Session | null;
+  currentVersion: Conflict['losingVersion'] | null;
+};
 
 /** Excludes the conflicts of an athlete or a session whose delete is waiting to be sent. */
 export function isVisibleConflict({ db }: Reader): SQL | undefined {
@@ -28,13 +37,31 @@ export function isVisibleConflict({ db }: Reader): SQL | undefined {
 }
 
 /** Newest first. */
-export function listConflicts(reader: Reader, limit: number): Promise<Conflict[]> {
-  return reader.db
+export async function listConflictDetails(
+  reader: Reader,
+  limit: number,
+): Promise<ConflictDetail[]> {
+  const rows = await reader.db
     .select()
     .from(conflicts)
     .where(isVisibleConflict(reader))
     .orderBy(desc(conflicts.createdAt), conflicts.id)
     .limit(limit);
+  const athleteIds = rows.map((row) => row.athleteId);
+  const sessionIds = rows.flatMap((row) => row.sessionId ?? []);
+  const recordIds = rows.map((row) => row.recordId);
+  const records = {
+    athlete: await getStoredRecords(reader, 'athlete', athleteIds),
+    session: await getStoredRecords(reader, 'session', sessionIds),
+    trial: await getStoredRecords(reader, 'trial', recordIds),
+  };
+
+  return rows.map((conflict) => ({
+    ...conflict,
+    athlete: records.athlete.get(conflict.athleteId) ?? null,
+    session: records.session.get(conflict.sessionId ?? '') ?? null,
+    currentVersion: records[conflict.recordType].get(conflict.recordId) ?? null,
+  }));
 }
 
 export async function getConflict({ db }: Reader, conflictId: string): Promise<Conflict | null> {

@@ -63,3 +63,8 @@ export async function eraseRecords(
     .where(and(eq(uploadQueue.recordType, type), inArray(uploadQueue.recordId, ids)));
   await db.delete(table).where(condition);
 }
+
+/** The server never stored a share that it rejected, so there is nothing to revoke. */
+export function cancelRejectedShare(transaction: Transaction, shareId: string): Promise<void> {
+  return eraseRecords(transaction, 'share', eq(shares.id, shareId));
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { SyncNowButton } from '@/components/sync/sync-now-button';
+import { SyncStatusRow } from '@/components/sync/sync-status-row';
+import {
+  Badge,
+  Icon,
+  ListItem,
+  LoadingRows,
+  Notice,
+  Panel,
+  SectionHeader,
+  Separator,
+} from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useBackupSummary } from '@/hooks/use-backup-summary';
+import type { BackupSummary } from '@/lib/database/backup-summary';
+
+export function BackupSection() {
+  const { data: summary, isPending, isError, refetch } = useBackupSummary();
+
+  return (
+    <>
+      <SectionHeader title="Backup" />
+      {isPending && <LoadingRows rowCount={1} rowHeight={272} />}
+      {isError && (
+        <Notice
+          tone="critical"
+          message="The backup status didn’t load."
+          action={{ label: 'Try again', onPress: refetch }}
+        />
+      )}
+      {summary && (
+        <Panel isPadded={false}>
+          <SyncStatusRow summary={summary} />
+          <Separator />
+          <PendingUploadsRow {...summary} />
+          <Separator />
+          <ConflictsRow {...summary} />
+          <Separator />
+          <View style={styles.action}>
+            <SyncNowButton isCompact />
+          </View>
+        </Panel>
+      )}
+    </>
+  );
+}
+
+function PendingUploadsRow({ waitingCount, rejectedCount }: BackupSummary) {
+  const navigation = useNavigation();
+
+  return (
+    <ListItem
+      title="Pending uploads"
+      subtitle={waitingCount + rejectedCount > 0 ? 'Safe on this device' : 'Nothing to upload'}
+      leading={<Icon name="cloud-upload-outline" size={24} color="secondary" />}
+      trailing={
+        <View style={styles.badges}>
+          {(waitingCount > 0 || rejectedCount === 0) && (
+            <Badge
+              label={`${waitingCount} waiting`}
+              tone={waitingCount > 0 ? 'secondary' : 'neutral'}
+            />
+          )}
+          {rejectedCount > 0 && <Badge label={`${rejectedCount} rejected`} tone="critical" />}
+        </View>
+      }
+      hasChevron
+      onPress={() => navigation.navigate('PendingUploads')}
+    />
+  );
+}
+
+function ConflictsRow({ conflictCount }: BackupSummary) {
+  const navigation = useNavigation();
+  const hasConflicts = conflictCount > 0;
+
+  return (
+    <ListItem
+      title="Conflicts"
+      subtitle={hasConflicts ? 'Older version kept' : 'Nothing to review'}
+      leading={
+        <Icon
+          name="git-compare-outline"
+          size={24}
+          color={hasConflicts ? 'caution' : 'textSecondary'}
+        />
+      }
+      trailing={
+        hasConflicts && (
+          <View style={styles.badges}>
+            <Badge label={`${conflictCount} to review`} tone="caution" />
+          </View>
+        )
+      }
+      hasChevron
+      onPress={() => navigation.navigate('Conflicts')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { padding: spacing.md },
+  badges: { maxWidth: '35%', alignItems: 'flex-end', gap: spacing.xs },
+});
