@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
 import {
   buildSmartJumps,
@@ -102,4 +103,30 @@ it('closes with a notice when the session is deleted', async () => {
 
   expect(await screen.findByText('This session is no longer available.')).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: 'Smart report' })).toBeNull();
+});
+
+it('opens the trials of the session', async () => {
+  await openReport(FULL_SESSION_HEIGHTS);
+
+  await pressButton('Trials');
+
+  expect(await screen.findByText('Valid trials')).toBeVisible();
+});
+
+it('lets the owner share the athlete', async () => {
+  await openReport(FULL_SESSION_HEIGHTS);
+  await findPanel('Symmetry');
+
+  await pressButton('Share with colleague');
+
+  expect(await screen.findByLabelText(/e-mail/i)).toBeVisible();
+});
+
+it('does not let a colleague share the athlete', async () => {
+  athlete = await storeAthlete(device.database, { ownerId: 'colleague' });
+
+  await openReport(FULL_SESSION_HEIGHTS);
+
+  expect(await screen.findByText(/Shared · read-only/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Share with colleague' })).toBeNull();
 });

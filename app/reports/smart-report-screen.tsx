@@ -1,4 +1,5 @@
 import type { StackScreenProps } from '@/app/routes';
+import { ReportActionBar } from '@/components/results/report-action-bar';
 import { ReportContent } from '@/components/results/report-content';
 import {
   ActionButton,
@@ -44,6 +45,7 @@ export function SmartReportScreen({ navigation, route }: StackScreenProps<'Smart
   return (
     <ScreenLayout
       width={isSplit ? 'full' : 'content'}
+      actionBar={detail && hasReport(detail.session) && <ReportActionBar detail={detail} />}
       header={
         <StackHeader
           title="Smart report"
