@@ -1,0 +1,131 @@
+import { buildTrial } from '@/dev/testing/builders';
+import { openTestDatabase, storeAthlete, storeSession } from '@/dev/testing/test-database';
+import { deleteAthlete } from '@/lib/database/athletes';
+import {
+  endSession,
+  getRecording,
+  insertTrials,
+  listUnfinishedSessions,
+  startRecording,
+  type EndStatus,
+} from '@/lib/database/recordings';
+import { reports } from '@/lib/database/schema/records';
+import { getSessionDetail } from '@/lib/database/sessions';
+import type { Trial } from '@/lib/records';
+
+async function setUp(trials: Partial<Trial>[] = []) {
+  const database = await openTestDatabase();
+  const athlete = await storeAthlete(database);
+  const start = () =>
+    database.write((transaction) =>
+      startRecording(transaction, {
+        athleteId: athlete.id,
+        protocol: 'smart',
+        massKgAtTest: 70,
+        matId: null,
+      }),
+    );
+  const { id: sessionId } = await start();
+  const rows = trials.map((trial, order) => buildTrial({ sessionId, order, ...trial }));
+  await database.write((transaction) => insertTrials(transaction, rows));
+
+  return {
+    database,
+    athlete,
+    sessionId,
+    start,
+    async end(status: EndStatus) {
+      await database.write((transaction) => endSession(transaction, sessionId, status));
+      return database.read((reader) => getSessionDetail(reader, sessionId));
+    },
+  };
+}
+
+describe('startRecording', () => {
+  it('rejects an athlete that was deleted', async () => {
+    const { database, athlete, start } = await setUp();
+    await database.write((transaction) => deleteAthlete(transaction, athlete.id));
+
+    await expect(start()).rejects.toThrow('is deleted or missing');
+  });
+});
+
+describe('listUnfinishedSessions', () => {
+  it('lists a session with its athlete, set and trial count', async () => {
+    const { database, sessionId } = await setUp([{}, {}]);
+
+    expect(await database.read(listUnfinishedSessions)).toMatchObject([
+      {
+        session: { id: sessionId },
+        athleteName: 'Nora Vidal',
+        currentSet: { gesture: 'SJ', setIndex: 0 },
+        trialCount: 2,
+      },
+    ]);
+  });
+
+  it('leaves out a session in progress on another device', async () => {
+    const database = await openTestDatabase();
+    await storeSession(database, await storeAthlete(database), { status: 'in_progress' });
+
+    expect(await database.read(listUnfinishedSessions)).toEqual([]);
+  });
+
+  it('leaves out the session of a deleted athlete', async () => {
+    const { database, athlete } = await setUp();
+
+    await database.write((transaction) => deleteAthlete(transaction, athlete.id));
+
+    expect(await database.read(listUnfinishedSessions)).toEqual([]);
+  });
+});
+
+describe('getRecording', () => {
+  it('takes personal bests from the counted trials of completed sessions', async () => {
+    const { database, athlete, sessionId } = await setUp();
+    await storeSession(database, athlete, { status: 'abandoned', trials: [{ heightCm: 50 }] });
+    await storeSession(database, athlete, { deleted: true, trials: [{ heightCm: 50 }] });
+    await storeSession(database, athlete, {
+      trials: [{ heightCm: 33 }, { heightCm: 34 }, { heightCm: 50, discarded: true }, { flightMs: 1500 }],
+    });
+
+    const recording = await database.read((reader) => getRecording(reader, sessionId));
+
+    expect(recording?.personalBests).toMatchObject([{ gesture: 'CMJ', heightCm: 34 }]);
+  });
+});
+
+describe('endSession', () => {
+  it('deletes a session without trials', async () => {
+    const { end } = await setUp();
+
+    expect(await end('completed')).toBeNull();
+  });
+
+  it('marks the steps without a counted trial as skipped', async () => {
+    const { end } = await setUp([{ gesture: 'SJ', discarded: true }, { gesture: 'CMJ' }]);
+
+    const detail = await end('completed');
+
+    expect(detail?.session.skippedGestures).toEqual(['SJ', 'CMJ_L', 'CMJ_R', 'ABK']);
+  });
+
+  it('ends the session at its last trial', async () => {
+    const { end } = await setUp([{}]);
+
+    const detail = await end('completed');
+
+    expect(detail?.session.endedAt).toBe(detail?.trials[0]?.updatedAt);
+  });
+
+  it.each([
+    { status: 'completed', reportCount: 1 },
+    { status: 'abandoned', reportCount: 0 },
+  ] as const)('leaves $reportCount report when $status', async ({ status, reportCount }) => {
+    const { database, end } = await setUp([{}]);
+
+    await end(status);
+
+    expect(await database.read(({ db }) => db.$count(reports))).toBe(reportCount);
+  });
+});
