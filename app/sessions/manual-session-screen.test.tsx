@@ -22,7 +22,9 @@ describe('a landing', () => {
     await sendJumps(device, { flightMs: 500 }, { flightMs: 400, contactMs: 250 });
 
     expect(
-      screen.getByLabelText('Jump 2: 19.6 cm, flight 400 ms, energy 134.7 J, contact 250 ms, Q 1.60'),
+      screen.getByLabelText(
+        'Jump 2: 19.6 cm, flight 400 ms, energy 134.7 J, contact 250 ms, Q 1.60',
+      ),
     ).toBeOnTheScreen();
   });
 
@@ -213,7 +215,9 @@ describe('leaving', () => {
     await act(async () => device.navigation.goBack());
     await pressButton(choice);
 
-    await waitFor(() => expect(device.navigation.getCurrentRoute()?.name).not.toBe('ManualSession'));
+    await waitFor(() =>
+      expect(device.navigation.getCurrentRoute()?.name).not.toBe('ManualSession'),
+    );
     expect((await device.readSession())?.session.status).toBe(status);
   });
 });

@@ -86,7 +86,12 @@ describe('getRecording', () => {
     await storeSession(database, athlete, { status: 'abandoned', trials: [{ heightCm: 50 }] });
     await storeSession(database, athlete, { deleted: true, trials: [{ heightCm: 50 }] });
     await storeSession(database, athlete, {
-      trials: [{ heightCm: 33 }, { heightCm: 34 }, { heightCm: 50, discarded: true }, { flightMs: 1500 }],
+      trials: [
+        { heightCm: 33 },
+        { heightCm: 34 },
+        { heightCm: 50, discarded: true },
+        { flightMs: 1500 },
+      ],
     });
 
     const recording = await database.read((reader) => getRecording(reader, sessionId));

@@ -199,7 +199,12 @@ describe('a guided set', () => {
     await recorder.setDiscarded(recorder.store.getState().trials[0]!.id, true);
     athlete.jump({ flightMs: 500 });
 
-    expect((await readTrials()).map(({ discarded }) => discarded)).toEqual([true, false, false, false]);
+    expect((await readTrials()).map(({ discarded }) => discarded)).toEqual([
+      true,
+      false,
+      false,
+      false,
+    ]);
   });
 });
 
