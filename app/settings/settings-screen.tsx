@@ -1,5 +1,6 @@
 import { AccountSection } from '@/components/settings/account-section';
 import { PreferencesSection } from '@/components/settings/preferences-section';
+import { BackupSection } from '@/components/sync/backup-section';
 import { AppText, ScreenLayout, TabHeader } from '@/components/ui';
 import { useAccount } from '@/context/auth-context';
 import { useServices } from '@/context/services-context';
@@ -15,6 +16,7 @@ export function SettingsScreen() {
       }
     >
       <PreferencesSection />
+      <BackupSection />
       <AccountSection />
       <AppText variant="footnote" color="textTertiary" align="center">
         Saltus {appVersion}
