@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
 import type { Backend, Login } from '@/dev/backend';
 import { createMemoryDriver } from '@/dev/testing/memory-driver';
@@ -42,7 +42,7 @@ export async function openSyncDevice(
   const connection = auth.createConnection(account.assessor.id);
   const api = createSyncApi(connection.client);
   const database = await openDatabase({
-    driver: driver ?? (await createMemoryDriver()),
+    driver: yieldBetweenTransactions(driver ?? (await createMemoryDriver())),
     assessorId: account.assessor.id,
     createId: randomUUID,
     getCurrentTime,
@@ -52,9 +52,14 @@ export async function openSyncDevice(
     connection,
     api,
     async sync(overrides) {
-      // sql.js blocks the event loop. Yielding lets Node drop the sockets that closed meanwhile.
-      await sleep(1);
+      // Lets Node drop the keep-alive sockets that closed while sql.js blocked the event loop.
+      await setTimeout(1);
       await synchronize({ database, api: { ...api, ...overrides } });
     },
   };
+}
+
+/** A phone's driver yields to the event loop, which lets a request proceed during a transaction. */
+function yieldBetweenTransactions(driver: SqlDriver): SqlDriver {
+  return { ...driver, execute: (statements) => setImmediate(statements).then(driver.execute) };
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 
 import type { Reader, Transaction } from '@/lib/database/database';
 import { inIds } from '@/lib/database/in-ids';
@@ -50,13 +50,21 @@ export async function enqueueAllRecords(transaction: Transaction, type: RecordTy
 }
 
 /** The oldest entries that are not rejected. */
-export function listWaitingEntries({ db }: Reader, limit: number): Promise<QueueEntry[]> {
+export function listWaitingEntries(
+  { db }: Reader,
+  limit: number,
+  afterPosition = 0,
+): Promise<QueueEntry[]> {
   return db
     .select()
     .from(uploadQueue)
-    .where(isNull(uploadQueue.rejectionReason))
+    .where(and(gt(uploadQueue.position, afterPosition), isNull(uploadQueue.rejectionReason)))
     .orderBy(uploadQueue.position)
     .limit(limit);
+}
+
+export async function hasWaitingEntry(reader: Reader): Promise<boolean> {
+  return (await listWaitingEntries(reader, 1)).length > 0;
 }
 
 /** A session and its report share an id, so the caller also compares `recordType`. */

@@ -3,7 +3,13 @@ import { saveConflict } from '@/lib/database/conflicts';
 import type { Transaction } from '@/lib/database/database';
 import { getStoredRecord } from '@/lib/database/stored-records';
 import { getSyncState, updateSyncState } from '@/lib/database/sync-state';
-import { clearEntries, listEntriesByRecordId, type QueueEntry } from '@/lib/database/upload-queue';
+import {
+  clearEntries,
+  hasWaitingEntry,
+  listEntriesByRecordId,
+  type QueueEntry,
+} from '@/lib/database/upload-queue';
+import { awaitBoth } from '@/lib/sync/await-both';
 import { adoptEpoch } from '@/lib/sync/epoch';
 import { removeRecords } from '@/lib/sync/removals';
 import { getSessionId, storeServerChanges } from '@/lib/sync/server-changes';
@@ -12,27 +18,42 @@ import type { ServerChange, SyncTarget } from '@/lib/sync/types';
 // A landing waits for the transaction that applies one page.
 const PAGE_SIZE = 1000;
 
-type PullOutcome = { recordCount: number; hasMore: boolean };
+/**
+ * Applies pages until the last one, and resolves to true if it got there. It stops early when
+ * something waits to be sent. The next page is requested while the current one is applied.
+ */
+export async function pullPages(
+  { database, api, signal }: SyncTarget,
+  onApplied: (recordCount: number) => void,
+): Promise<boolean> {
+  const fetchPage = (since: string | null) => api.pull({ since, limit: PAGE_SIZE }, signal);
 
-const DISCARDED_PAGE: PullOutcome = { recordCount: 0, hasMore: true };
+  async function storePage(page: PullResponse) {
+    const isApplied = await database.write((transaction) => applyPage(transaction, page), 'sync');
+    if (isApplied) onApplied(page.changes.length);
+    return isApplied && !(await database.read(hasWaitingEntry));
+  }
 
-/** Fetches and applies one page. After a discarded page, the caller pushes and pulls again. */
-export async function pullPage({ database, api, signal }: SyncTarget): Promise<PullOutcome> {
-  const { cursor } = await database.read(getSyncState);
-  const page = await api.pull({ since: cursor, limit: PAGE_SIZE }, signal);
-  return database.write((transaction) => applyPage(transaction, page), 'sync');
+  let page = await fetchPage((await database.read(getSyncState)).cursor);
+  while (page.hasMore) {
+    const [nextPage, canContinue] = await awaitBoth(fetchPage(page.nextSince), storePage(page));
+    if (!canContinue) return false;
+    page = nextPage;
+  }
+  return storePage(page);
 }
 
-async function applyPage(transaction: Transaction, page: PullResponse): Promise<PullOutcome> {
+/** Resolves to false when the page is discarded. */
+async function applyPage(transaction: Transaction, page: PullResponse): Promise<boolean> {
   const { epoch } = await getSyncState(transaction);
   if (epoch !== null && epoch !== page.epoch) {
     await adoptEpoch(transaction, page.epoch);
-    return DISCARDED_PAGE;
+    return false;
   }
 
   const { changes, outdatedEntries } = await compareWithQueue(transaction, page.changes);
   // Only the server can decide between a waiting edit and another device's version.
-  if (outdatedEntries.some((entry) => entry.rejectionReason === null)) return DISCARDED_PAGE;
+  if (outdatedEntries.some((entry) => entry.rejectionReason === null)) return false;
 
   await removeRecords(transaction, page.removals);
   for (const entry of outdatedEntries) await keepRejectedVersion(transaction, entry);
@@ -42,7 +63,7 @@ async function applyPage(transaction: Transaction, page: PullResponse): Promise<
     epoch: page.epoch,
     ...(!page.hasMore && { lastSyncedAt: transaction.timestamp }),
   });
-  return { recordCount: page.changes.length, hasMore: page.hasMore };
+  return true;
 }
 
 /** Finds the entries whose record changed on the server, and omits versions that were edited. */

@@ -19,9 +19,9 @@ export type PushBatch = {
 };
 
 /** Reads the oldest waiting changes that fit in one request. */
-export async function readPushBatch(reader: Reader): Promise<PushBatch> {
+export async function readPushBatch(reader: Reader, afterPosition: number): Promise<PushBatch> {
   const { deviceId, epoch, lastSequence } = await getSyncState(reader);
-  const entries = await listWaitingEntries(reader, MAX_CHANGE_COUNT);
+  const entries = await listWaitingEntries(reader, MAX_CHANGE_COUNT, afterPosition);
   const recordsByType = new Map<string, Map<string, StoredRecord<RecordType>>>();
   for (const type of RECORD_TYPES) {
     const ids = entries.filter((entry) => entry.recordType === type).map((entry) => entry.recordId);

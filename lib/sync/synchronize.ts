@@ -1,7 +1,6 @@
-import type { Reader } from '@/lib/database/database';
-import { listWaitingEntries } from '@/lib/database/upload-queue';
-import { pullPage } from '@/lib/sync/pull';
-import { pushBatch } from '@/lib/sync/push';
+import { hasWaitingEntry } from '@/lib/database/upload-queue';
+import { pullPages } from '@/lib/sync/pull';
+import { pushQueue } from '@/lib/sync/push';
 import type { SyncTarget } from '@/lib/sync/types';
 
 export type SyncProgress = {
@@ -19,25 +18,15 @@ export async function synchronize(
   target: SyncTarget,
   onProgress?: (progress: SyncProgress) => void,
 ): Promise<void> {
-  let uploadCount = 0;
-  let downloadCount = 0;
+  const recordCounts = { upload: 0, download: 0 };
+  const createCounter = (direction: SyncProgress['direction']) => (recordCount: number) => {
+    recordCounts[direction] += recordCount;
+    onProgress?.({ direction, recordCount: recordCounts[direction] });
+  };
 
-  for (;;) {
-    const acknowledgedCount = await pushBatch(target);
-    if (acknowledgedCount !== null) {
-      uploadCount += acknowledgedCount;
-      onProgress?.({ direction: 'upload', recordCount: uploadCount });
-      continue;
+  do {
+    while (await target.database.read(hasWaitingEntry)) {
+      await pushQueue(target, createCounter('upload'));
     }
-
-    const { recordCount, hasMore } = await pullPage(target);
-    downloadCount += recordCount;
-    onProgress?.({ direction: 'download', recordCount: downloadCount });
-    if (!hasMore && !(await target.database.read(hasWaitingEntry))) return;
-  }
-}
-
-/** The last page can clear a rejection. */
-async function hasWaitingEntry(reader: Reader): Promise<boolean> {
-  return (await listWaitingEntries(reader, 1)).length > 0;
+  } while (!(await pullPages(target, createCounter('download'))));
 }
