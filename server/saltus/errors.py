@@ -1,12 +1,11 @@
 """Domain errors, and the one body with which the API reports them."""
 
 from typing import Any, Literal
-from uuid import UUID
 
 from fastapi import status
 from pydantic import Field
 
-from saltus.schemas import ApiModel
+from saltus.schemas import ApiModel, Id
 
 ErrorCode = Literal[
     "bad_request",
@@ -45,7 +44,7 @@ class Rejection(ApiModel):
 
     index: int = Field(description="The position of the change in the request.")
     type: str | None = Field(description="Null when the change has no known type.")
-    id: UUID | None = Field(description="Null when the change has no valid id.")
+    id: Id | None = Field(description="Null when the change has no valid id.")
     reason: RejectionReason
     message: str
 
@@ -55,7 +54,7 @@ class ErrorResponse(ApiModel):
     message: str
     fields: list[FieldError] | None = Field(None, description="Set when validation failed.")
     rejections: list[Rejection] | None = Field(None, description="Set when changes are refused.")
-    epoch: UUID | None = Field(None, description="The current epoch, with `epoch_mismatch`.")
+    epoch: Id | None = Field(None, description="The current epoch, with `epoch_mismatch`.")
 
 
 class ApiError(Exception):
@@ -91,7 +90,7 @@ class NotFoundError(ApiError):
 
 
 class ConflictError(ApiError):
-    def __init__(self, code: ErrorCode, message: str, epoch: UUID | None = None) -> None:
+    def __init__(self, code: ErrorCode, message: str, epoch: Id | None = None) -> None:
         body = ErrorResponse(code=code, message=message, epoch=epoch)
         super().__init__(status.HTTP_409_CONFLICT, body)
 

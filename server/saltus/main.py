@@ -1,11 +1,15 @@
 """The production entry point: `uvicorn saltus.main:app`."""
 
+import gc
+
 from fastapi.middleware.cors import CORSMiddleware
 
 from saltus.api import create_api
 from saltus.config import get_settings
 from saltus.logs import configure_logging
 from saltus.middleware import BodyLimitMiddleware, UnhandledErrorMiddleware
+
+GC_ALLOCATION_THRESHOLD = 50_000
 
 settings = get_settings()
 configure_logging(settings.log_level)
@@ -20,3 +24,8 @@ app.add_middleware(
     allow_headers=["*"],
     expose_headers=["Retry-After"],
 )
+
+# A push allocates thousands of short-lived objects. With the default settings, each would trigger
+# several collections, some of which traverse every imported module.
+gc.freeze()
+gc.set_threshold(GC_ALLOCATION_THRESHOLD)

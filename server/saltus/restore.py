@@ -1,18 +1,16 @@
 """Run after restoring a backup, before the server starts: `python -m saltus.restore`."""
 
-from uuid import uuid4
-
 from sqlalchemy import update
 from sqlalchemy.orm import Session
 
-from saltus.database import open_session
+from saltus.database import generate_id, open_session
 from saltus.shares.service import revoke_all_shares
 from saltus.sync.models import SyncClock
 
 
 def start_new_epoch(db: Session) -> None:
     """Make every device upload its records again, and end access that the backup brought back."""
-    db.execute(update(SyncClock).values(epoch=uuid4()))
+    db.execute(update(SyncClock).values(epoch=generate_id()))
     revoke_all_shares(db)
 
 

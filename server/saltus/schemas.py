@@ -16,6 +16,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+UUID_PATTERN = r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
 MIN_TIMESTAMP = datetime(1900, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
 
@@ -39,6 +40,13 @@ Timestamp = Annotated[
     Field(ge=MIN_TIMESTAMP, le=MAX_TIMESTAMP),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
+]
+
+# Ids are strings throughout: building and hashing `UUID` objects would dominate a push.
+Id = Annotated[
+    str,
+    StringConstraints(pattern=UUID_PATTERN, to_lower=True),
+    WithJsonSchema({"type": "string", "format": "uuid"}),
 ]
 
 # PostgreSQL cannot store NUL. A constrained string also refuses lone surrogates.

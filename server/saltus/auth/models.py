@@ -1,11 +1,10 @@
 from datetime import datetime
 from typing import Literal
-from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Text, func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from saltus.database import Base
+from saltus.database import Base, UuidString, generate_id
 
 CodePurpose = Literal["verification", "reset"]
 
@@ -13,7 +12,7 @@ CodePurpose = Literal["verification", "reset"]
 class Account(Base):
     __tablename__ = "accounts"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    id: Mapped[UuidString] = mapped_column(primary_key=True, default=generate_id)
     email: Mapped[str] = mapped_column(unique=True)
     email_verified: Mapped[bool] = mapped_column(default=False)
     display_name: Mapped[str]
@@ -27,7 +26,9 @@ class RefreshToken(Base):
     __tablename__ = "refresh_tokens"
 
     token_hash: Mapped[str] = mapped_column(primary_key=True)
-    account_id: Mapped[UUID] = mapped_column(ForeignKey(Account.id, ondelete="CASCADE"), index=True)
+    account_id: Mapped[UuidString] = mapped_column(
+        ForeignKey(Account.id, ondelete="CASCADE"), index=True
+    )
     token_version: Mapped[int]
     last_used_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
@@ -35,7 +36,7 @@ class RefreshToken(Base):
 class OneTimeCode(Base):
     __tablename__ = "one_time_codes"
 
-    account_id: Mapped[UUID] = mapped_column(
+    account_id: Mapped[UuidString] = mapped_column(
         ForeignKey(Account.id, ondelete="CASCADE"), primary_key=True
     )
     purpose: Mapped[CodePurpose] = mapped_column(Text, primary_key=True)

@@ -1,10 +1,9 @@
 from typing import Annotated
-from uuid import UUID
 
 from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 
 from saltus.auth.passwords import MAX_PASSWORD_BYTES
-from saltus.schemas import ApiModel, EmailAddress, Name, Text, Timestamp
+from saltus.schemas import ApiModel, EmailAddress, Id, Name, Text, Timestamp
 
 
 def check_password_size(password: str) -> str:
@@ -57,7 +56,7 @@ class DeleteAccountRequest(ApiModel):
 class Assessor(ApiModel):
     model_config = ConfigDict(from_attributes=True)
 
-    id: UUID
+    id: Id
     email: str
     display_name: str
     created_at: Timestamp

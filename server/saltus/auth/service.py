@@ -14,6 +14,7 @@ from saltus.mail.models import OutboxMail
 from saltus.mail.outbox import discard_mail
 from saltus.shares import service as shares
 from saltus.sync.clock import advance_clock
+from saltus.sync.models import Record
 
 
 def find_account(db: Session, email: str) -> Account | None:
@@ -81,5 +82,6 @@ def delete_account(db: Session, account: Account, password: str) -> None:
     advance_clock(db)
     shares.detach_account(db, account)
     discard_mail(db, OutboxMail.account_id == account.id)
+    db.execute(delete(Record).where(Record.owner_id == account.id))
     db.execute(delete(Account).where(Account.id == account.id))
     notify_accounts(db, [account.id])

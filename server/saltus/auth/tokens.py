@@ -1,7 +1,6 @@
 import hashlib
 import secrets
 from datetime import UTC, datetime, timedelta
-from uuid import UUID
 
 import jwt
 from sqlalchemy import delete, func, update
@@ -24,7 +23,7 @@ class InvalidTokenError(UnauthorizedError):
 def create_access_token(account: Account) -> str:
     settings = get_settings()
     expires_at = datetime.now(UTC) + timedelta(seconds=settings.access_token_lifetime_seconds)
-    claims = {"sub": str(account.id), "ver": account.token_version, "exp": expires_at}
+    claims = {"sub": account.id, "ver": account.token_version, "exp": expires_at}
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
 
 
@@ -44,10 +43,10 @@ def authenticate_access_token(access_token: str) -> Account:
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
     with open_session() as db, db.begin():
-        return get_token_account(db, UUID(claims["sub"]), claims["ver"])
+        return get_token_account(db, claims["sub"], claims["ver"])
 
 
-def get_token_account(db: Session, account_id: UUID, token_version: int) -> Account:
+def get_token_account(db: Session, account_id: str, token_version: int) -> Account:
     account = db.get(Account, account_id)
     if account is None or account.token_version != token_version:
         raise InvalidTokenError

@@ -2,7 +2,6 @@ import asyncio
 import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
-from uuid import UUID
 
 import psycopg
 
@@ -21,17 +20,17 @@ class Listener:
         self._events_by_account: dict[str, set[asyncio.Event]] = {}
 
     @contextmanager
-    def subscribe(self, account_id: UUID) -> Iterator[asyncio.Event]:
+    def subscribe(self, account_id: str) -> Iterator[asyncio.Event]:
         """Yield an event that is set whenever the account has something to pull."""
         event = asyncio.Event()
-        events = self._events_by_account.setdefault(str(account_id), set())
+        events = self._events_by_account.setdefault(account_id, set())
         events.add(event)
         try:
             yield event
         finally:
             events.remove(event)
             if not events:
-                del self._events_by_account[str(account_id)]
+                del self._events_by_account[account_id]
 
     async def listen_forever(self) -> None:
         while True:

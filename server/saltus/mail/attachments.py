@@ -3,18 +3,17 @@
 import asyncio
 import os
 from pathlib import Path
-from uuid import UUID
 
 import aiofiles
 
 from saltus.config import get_settings
 
 
-def get_attachment_path(mail_id: UUID) -> Path:
+def get_attachment_path(mail_id: str) -> Path:
     return get_settings().attachment_directory / f"{mail_id}.pdf"
 
 
-async def write_attachment(mail_id: UUID, content: bytes) -> None:
+async def write_attachment(mail_id: str, content: bytes) -> None:
     path = get_attachment_path(mail_id)
     path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
     async with aiofiles.open(path, "wb") as file:
@@ -23,5 +22,5 @@ async def write_attachment(mail_id: UUID, content: bytes) -> None:
         await asyncio.to_thread(os.fsync, file.fileno())
 
 
-def delete_attachment(mail_id: UUID) -> None:
+def delete_attachment(mail_id: str) -> None:
     get_attachment_path(mail_id).unlink(missing_ok=True)

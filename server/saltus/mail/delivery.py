@@ -4,7 +4,6 @@ import asyncio
 import logging
 import smtplib
 from datetime import UTC, datetime, timedelta
-from uuid import UUID
 
 from anyio import CapacityLimiter, to_thread
 from sqlalchemy import func, select
@@ -53,7 +52,7 @@ def attempt_delivery(mail: OutboxMail) -> bool:
     return True
 
 
-def deliver_next_mail(mail_id: UUID | None = None) -> bool:
+def deliver_next_mail(mail_id: str | None = None) -> bool:
     """Attempt the oldest due mail, or only `mail_id`. Return whether there was one."""
     query = (
         select(OutboxMail)
@@ -76,7 +75,7 @@ def deliver_next_mail(mail_id: UUID | None = None) -> bool:
     return True
 
 
-async def deliver_queued_mail(mail_ids: list[UUID]) -> None:
+async def deliver_queued_mail(mail_ids: list[str]) -> None:
     for mail_id in mail_ids:
         await to_thread.run_sync(deliver_next_mail, mail_id, limiter=delivery_limiter)
 

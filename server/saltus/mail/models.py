@@ -1,10 +1,9 @@
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from saltus.database import Base
+from saltus.database import Base, UuidString
 
 
 class OutboxMail(Base):
@@ -16,11 +15,11 @@ class OutboxMail(Base):
 
     __tablename__ = "outbox"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True)
-    account_id: Mapped[UUID]
+    id: Mapped[UuidString] = mapped_column(primary_key=True)
+    account_id: Mapped[UuidString]
     # The records that the mail is about. Deleting one of them discards the mail.
-    athlete_id: Mapped[UUID | None]
-    session_id: Mapped[UUID | None]
+    athlete_id: Mapped[UuidString | None]
+    session_id: Mapped[UuidString | None]
 
     recipient: Mapped[str]
     reply_to: Mapped[str | None]

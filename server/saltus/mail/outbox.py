@@ -1,12 +1,12 @@
 """Adds mail to the outbox and discards it, in the caller's transaction."""
 
 from datetime import UTC, datetime, timedelta
-from uuid import UUID, uuid4
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 from sqlalchemy import ColumnElement, delete, event, select
 from sqlalchemy.orm import Session
 
+from saltus.database import generate_id
 from saltus.mail.attachments import delete_attachment
 from saltus.mail.models import OutboxMail
 
@@ -23,12 +23,12 @@ def collapse_whitespace(text: str) -> str:
     return " ".join("".join(char if char.isprintable() else " " for char in text).split())
 
 
-def compose_mail(template: str, account_id: UUID, recipient: str, **context: object) -> OutboxMail:
+def compose_mail(template: str, account_id: str, recipient: str, **context: object) -> OutboxMail:
     """Render `template`.txt, whose first line is the subject, and `template`.html."""
     context = {name: collapse_whitespace(str(value)) for name, value in context.items()}
     subject, text_body = templates.get_template(f"{template}.txt").render(context).split("\n\n", 1)
     return OutboxMail(
-        id=uuid4(),
+        id=generate_id(),
         account_id=account_id,
         recipient=recipient,
         subject=subject,
@@ -38,9 +38,9 @@ def compose_mail(template: str, account_id: UUID, recipient: str, **context: obj
     )
 
 
-def get_queued_mail_ids(db: Session) -> list[UUID]:
+def get_queued_mail_ids(db: Session) -> list[str]:
     """Return the list to which `enqueue_mail` appends for this session."""
-    mail_ids: list[UUID] = db.info.setdefault(QUEUED_MAIL_IDS_KEY, [])
+    mail_ids: list[str] = db.info.setdefault(QUEUED_MAIL_IDS_KEY, [])
     return mail_ids
 
 

@@ -1,10 +1,8 @@
-from uuid import UUID
-
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from saltus.auth.models import Account
-from saltus.database import Base
+from saltus.database import Base, UuidString
 
 
 class ReportMailRequest(Base):
@@ -12,8 +10,8 @@ class ReportMailRequest(Base):
 
     __tablename__ = "report_mail_requests"
 
-    account_id: Mapped[UUID] = mapped_column(
+    account_id: Mapped[UuidString] = mapped_column(
         ForeignKey(Account.id, ondelete="CASCADE"), primary_key=True
     )
     idempotency_key: Mapped[str] = mapped_column(primary_key=True)
-    mail_id: Mapped[UUID]
+    mail_id: Mapped[UuidString]

@@ -1,5 +1,4 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Form, status
 
@@ -9,6 +8,7 @@ from saltus.errors import describe_errors
 from saltus.mail.dependencies import MailDelivery
 from saltus.reports import service
 from saltus.reports.schemas import ReportMailForm, ReportMailResponse
+from saltus.schemas import Id
 
 router = APIRouter(prefix="/reports", tags=["reports"])
 
@@ -20,7 +20,7 @@ router = APIRouter(prefix="/reports", tags=["reports"])
     responses=describe_errors(401, 403, 404, 429),
 )
 def email_report(
-    report_id: UUID,
+    report_id: Id,
     form: Annotated[ReportMailForm, Form(media_type="multipart/form-data")],
     db: DatabaseSession,
     account: CurrentAccount,

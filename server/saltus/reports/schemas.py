@@ -1,10 +1,9 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import UploadFile
 from pydantic import Field, StringConstraints
 
-from saltus.schemas import ApiModel, EmailAddress, Label, Text
+from saltus.schemas import ApiModel, EmailAddress, Id, Label, Text
 
 
 class ReportMailForm(ApiModel):
@@ -19,4 +18,4 @@ class ReportMailForm(ApiModel):
 class ReportMailResponse(ApiModel):
     """The server has stored the mail and retries it until SMTP accepts it."""
 
-    mail_id: UUID = Field(description="The same for every request with one idempotency key.")
+    mail_id: Id = Field(description="The same for every request with one idempotency key.")

@@ -1,5 +1,4 @@
 import re
-from uuid import UUID
 
 from anyio import from_thread
 from fastapi import UploadFile
@@ -36,9 +35,9 @@ def build_attachment_name(file_name: str) -> str:
 
 
 def compose_report_mail(
-    db: Session, account: Account, report_id: UUID, form: ReportMailForm
+    db: Session, account: Account, report_id: str, form: ReportMailForm
 ) -> OutboxMail:
-    athlete_id = UUID(get_owned_content(db, account.id, "report", report_id)["athleteId"])
+    athlete_id = get_owned_content(db, account.id, "report", report_id)["athleteId"]
     mail = compose_mail(
         "report",
         account.id,
@@ -54,9 +53,7 @@ def compose_report_mail(
     return mail
 
 
-def enqueue_report_mail(
-    db: Session, account: Account, report_id: UUID, form: ReportMailForm
-) -> UUID:
+def enqueue_report_mail(db: Session, account: Account, report_id: str, form: ReportMailForm) -> str:
     """Queue the mail once for each idempotency key, and return its id."""
     if request := db.get(ReportMailRequest, (account.id, form.idempotency_key)):
         return request.mail_id
@@ -64,7 +61,7 @@ def enqueue_report_mail(
     if not account.email_verified:
         raise ForbiddenError("email_not_verified", "The account's address is not verified.")
     pdf = read_pdf(form.file)
-    get_rate_limiters().report_mail.record_request(str(account.id))
+    get_rate_limiters().report_mail.record_request(account.id)
 
     # A concurrent request with the same key waits here, and then receives the first one's id.
     mail_id = db.execute(

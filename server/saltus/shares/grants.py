@@ -1,6 +1,5 @@
 from collections.abc import Collection, Sequence
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, text, update
 from sqlalchemy.dialects.postgresql import insert
@@ -11,15 +10,15 @@ from saltus.shares.models import Grant
 
 MARK_GRANTS_CHANGED = text("""
     UPDATE grants SET changed_at = :changed_at
-    WHERE athlete_id = ANY(CAST(:athlete_ids AS uuid[]))
+    WHERE athlete_id = ANY(string_to_array(:athlete_ids, ',')::uuid[])
       AND owner_id = :owner_id
       AND granted_at IS NOT NULL
-    RETURNING colleague_id
+    RETURNING colleague_id::text
 """)
 
 
 def grant_access(
-    db: Session, owner_id: UUID, athlete_id: UUID, colleague_id: UUID, changed_at: datetime
+    db: Session, owner_id: str, athlete_id: str, colleague_id: str, changed_at: datetime
 ) -> None:
     values = {"owner_id": owner_id, "granted_at": changed_at, "changed_at": changed_at}
     db.execute(
@@ -41,8 +40,12 @@ def revoke_grants(db: Session, condition: ColumnElement[bool], changed_at: datet
 
 
 def mark_grants_changed(
-    db: Session, owner_id: UUID, athlete_ids: Collection[UUID], changed_at: datetime
-) -> Sequence[UUID]:
+    db: Session, owner_id: str, athlete_ids: Collection[str], changed_at: datetime
+) -> Sequence[str]:
     """Make the colleagues' next pull look at these athletes, and return the colleagues' ids."""
-    parameters = {"owner_id": owner_id, "athlete_ids": list(athlete_ids), "changed_at": changed_at}
+    parameters = {
+        "owner_id": owner_id,
+        "athlete_ids": ",".join(athlete_ids),
+        "changed_at": changed_at,
+    }
     return db.scalars(MARK_GRANTS_CHANGED, parameters).all()

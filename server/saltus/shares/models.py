@@ -1,11 +1,10 @@
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from saltus.auth.models import Account
-from saltus.database import Base
+from saltus.database import Base, UuidString
 
 
 class Grant(Base):
@@ -21,11 +20,11 @@ class Grant(Base):
         Index(None, "colleague_id", "granted_at"),
     )
 
-    athlete_id: Mapped[UUID] = mapped_column(primary_key=True)
-    colleague_id: Mapped[UUID] = mapped_column(
+    athlete_id: Mapped[UuidString] = mapped_column(primary_key=True)
+    colleague_id: Mapped[UuidString] = mapped_column(
         ForeignKey(Account.id, ondelete="CASCADE"), primary_key=True
     )
-    owner_id: Mapped[UUID]
+    owner_id: Mapped[UuidString]
     # NULL while the colleague has no access.
     granted_at: Mapped[datetime | None]
     # The latest revocation, even if access was granted again since.

@@ -1,8 +1,6 @@
-from uuid import UUID
-
-from saltus.schemas import ApiModel, EmailAddress
+from saltus.schemas import ApiModel, EmailAddress, Id
 
 
 class CreateShareRequest(ApiModel):
-    athlete_id: UUID
+    athlete_id: Id
     colleague_email: EmailAddress

@@ -1,12 +1,12 @@
 """Shares, whether they arrive in a push or on their own routes. They never conflict."""
 
 from datetime import UTC, datetime
-from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, Text, and_, literal_column, select
 from sqlalchemy.orm import Session
 
 from saltus.auth.models import Account
+from saltus.database import generate_id
 from saltus.errors import ConflictError, InvalidRequestError
 from saltus.live.notifications import notify_accounts
 from saltus.shares.grants import grant_access, revoke_grants
@@ -16,7 +16,7 @@ from saltus.sync.clock import advance_clock
 from saltus.sync.models import Content, Record
 from saltus.sync.ownership import get_owned_content
 from saltus.sync.records import Share, ShareInput
-from saltus.sync.storage import StoredRecord, save_records
+from saltus.sync.storage import StoredRecord, delete_records, insert_records
 
 
 def match_colleague_email(email: str) -> ColumnElement[bool]:
@@ -43,12 +43,13 @@ def write_share(db: Session, share: Share, *, is_tombstone: bool = False) -> Con
         changed_at=share.changed_at,
         device_id=None,
     )
-    save_records(db, [record])
+    delete_records(db, [("share", share.id)])
+    insert_records(db, [record])
     notify_accounts(db, [share.owner_id])
     return record.content
 
 
-def activate_share(db: Session, share: Share, colleague_id: UUID) -> Content | None:
+def activate_share(db: Session, share: Share, colleague_id: str) -> Content | None:
     share.status, share.colleague_id = "active", colleague_id
     content = write_share(db, share)
     grant_access(db, share.owner_id, share.athlete_id, colleague_id, share.changed_at)
@@ -69,8 +70,8 @@ def insert_share(db: Session, owner: Account, pushed: ShareInput) -> Content | N
     )
     if share.status == "revoked":
         return write_share(db, share)
-    has_same_address = match_colleague_email(share.colleague_email)
-    if list_live_shares(db, Record.athlete_id == share.athlete_id, has_same_address):
+    is_same_athlete = and_(Record.owner_id == owner.id, Record.athlete_id == share.athlete_id)
+    if list_live_shares(db, is_same_athlete, match_colleague_email(share.colleague_email)):
         # Without a tombstone, a retry after the first share is revoked would grant access again.
         return write_share(db, share, is_tombstone=True)
 
@@ -99,13 +100,13 @@ def save_share(db: Session, owner: Account, pushed: ShareInput) -> Content | Non
     return content
 
 
-def create_share(db: Session, owner: Account, athlete_id: UUID, colleague_email: str) -> Share:
+def create_share(db: Session, owner: Account, athlete_id: str, colleague_email: str) -> Share:
     now = advance_clock(db).changed_at
     get_owned_content(db, owner.id, "athlete", athlete_id)
     if colleague_email == owner.email:
         raise InvalidRequestError("colleagueEmail is the owner's own address.")
     share = ShareInput(
-        id=uuid4(),
+        id=generate_id(),
         athlete_id=athlete_id,
         colleague_email=colleague_email,
         status="pending",
@@ -118,7 +119,7 @@ def create_share(db: Session, owner: Account, athlete_id: UUID, colleague_email:
     return Share.model_validate(content)
 
 
-def revoke_share(db: Session, owner: Account, share_id: UUID) -> None:
+def revoke_share(db: Session, owner: Account, share_id: str) -> None:
     now = advance_clock(db).changed_at
     share = Share.model_validate(get_owned_content(db, owner.id, "share", share_id))
     share.status, share.updated_at = "revoked", now

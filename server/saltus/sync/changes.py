@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from uuid import UUID
 
 from saltus.sync import schemas
 from saltus.sync.models import Content
@@ -12,10 +11,11 @@ from saltus.sync.storage import RecordKey, StoredRecords
 
 @dataclass(slots=True)
 class PushedChange:
+    key: RecordKey
     type: RecordType
-    id: UUID
-    athlete_id: UUID | None
-    session_id: UUID | None
+    id: str
+    athlete_id: str | None
+    session_id: str | None
     ancestor_keys: list[RecordKey]
     fields: Content
     is_delete: bool
@@ -23,12 +23,16 @@ class PushedChange:
     base_changed_at: datetime | None
     seen_until: datetime | None
 
-    @property
-    def key(self) -> RecordKey:
-        return (self.type, self.id)
+
+def normalize_changes(request: schemas.PushRequest) -> list[PushedChange]:
+    dumped_changes = request.model_dump(mode="json")["changes"]
+    return [
+        normalize_change(change, dumped_change["record"])
+        for change, dumped_change in zip(request.changes, dumped_changes, strict=True)
+    ]
 
 
-def normalize_change(change: schemas.Change) -> PushedChange:
+def normalize_change(change: schemas.Change, fields: Content) -> PushedChange:
     athlete_id = session_id = seen_until = None
     ancestor_keys: list[RecordKey] = []
     if change.type == "trial" or change.type == "report":
@@ -45,8 +49,8 @@ def normalize_change(change: schemas.Change) -> PushedChange:
         athlete_id = change.record.id
         seen_until = change.seen_until
 
-    fields = change.record.model_dump(mode="json")
     return PushedChange(
+        key=(change.type, change.record.id),
         type=change.type,
         id=change.record.id,
         athlete_id=athlete_id,
@@ -60,7 +64,7 @@ def normalize_change(change: schemas.Change) -> PushedChange:
     )
 
 
-def collect_record_ids(changes: list[PushedChange]) -> set[UUID]:
+def collect_record_ids(changes: list[PushedChange]) -> set[str]:
     """Return the ids of the changed records and of their ancestors."""
     ancestor_ids = {record_id for change in changes for _, record_id in change.ancestor_keys}
     return ancestor_ids | {change.id for change in changes}

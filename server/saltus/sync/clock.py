@@ -1,6 +1,5 @@
 from datetime import datetime
 from typing import NamedTuple
-from uuid import UUID
 
 from sqlalchemy import text
 from sqlalchemy.orm import Session
@@ -11,13 +10,13 @@ ADVANCE_CLOCK = text("""
         date_trunc('milliseconds', clock_timestamp()),
         last_changed_at + interval '1 millisecond'
     )
-    RETURNING last_changed_at, epoch
+    RETURNING last_changed_at, epoch::text
 """)
 
 
 class ClockReading(NamedTuple):
     changed_at: datetime
-    epoch: UUID
+    epoch: str
 
 
 def advance_clock(db: Session) -> ClockReading:

@@ -3,9 +3,9 @@
 from dataclasses import replace
 from datetime import datetime
 from typing import TypedDict
-from uuid import UUID, uuid4
 
 from saltus.auth.models import Account
+from saltus.database import generate_id
 from saltus.schemas import format_timestamp
 from saltus.sync.changes import PushedChange, has_tombstone
 from saltus.sync.models import Content
@@ -20,7 +20,7 @@ class ChangeResult(TypedDict):
     """The JSON of `schemas.Result`. Its records are valid already, so no model checks them."""
 
     type: RecordType
-    id: UUID
+    id: str
     status: ChangeStatus
     record: Content | None
     conflict: Content | None
@@ -49,23 +49,23 @@ class Merge:
     """Applies one device's changes to `stored`, and collects the rows to save in `modified`."""
 
     def __init__(
-        self, stored: StoredRecords, account: Account, device_id: UUID, changed_at: datetime
+        self, stored: StoredRecords, account: Account, device_id: str, changed_at: datetime
     ) -> None:
         self.stored = stored
+        self.initial_keys = set(stored)
         self.modified: StoredRecords = {}
         self.owner_id = account.id
         self.device_id = device_id
         self.changed_at = changed_at
-        self._device_key = str(device_id)
         self._owner_name = account.display_name
         self._server_fields = {
-            "ownerId": str(account.id),
+            "ownerId": self.owner_id,
             "changedAt": format_timestamp(changed_at),
         }
 
     def is_retry(self, change: PushedChange) -> bool:
         record = self.stored.get(change.key)
-        return record is not None and change.sequence <= record.sequences.get(self._device_key, -1)
+        return record is not None and change.sequence <= record.sequences.get(self.device_id, -1)
 
     def apply_delete(self, change: PushedChange) -> ChangeResult:
         self._write_record(change, None)
@@ -141,7 +141,7 @@ class Merge:
         return record
 
     def _record_sequence(self, change: PushedChange, record: StoredRecord) -> None:
-        record.sequences[self._device_key] = change.sequence
+        record.sequences[self.device_id] = change.sequence
         self.modified[change.key] = record
 
     def _add_conflict(
@@ -149,16 +149,16 @@ class Merge:
         change: PushedChange,
         reason: ConflictReason,
         losing_version: Content,
-        losing_device_id: UUID | None,
+        losing_device_id: str | None,
     ) -> Content:
         conflict = replace(
-            self._build_row(change), id=uuid4(), type="conflict", device_id=losing_device_id
+            self._build_row(change), id=generate_id(), type="conflict", device_id=losing_device_id
         )
         conflict.content = {
-            "id": str(conflict.id),
-            "athleteId": str(change.athlete_id),
+            "id": conflict.id,
+            "athleteId": change.athlete_id,
             "recordType": change.type,
-            "recordId": str(change.id),
+            "recordId": change.id,
             "reason": reason,
             "losingVersion": losing_version,
             "updatedAt": self._server_fields["changedAt"],

@@ -1,12 +1,10 @@
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, Index, Text, text
+from sqlalchemy import JSON, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from saltus.auth.models import Account
-from saltus.database import Base
+from saltus.database import Base, UuidString
 from saltus.sync.records import RecordType
 
 Content = dict[str, Any]
@@ -17,7 +15,7 @@ class SyncClock(Base):
 
     __tablename__ = "sync_clock"
 
-    epoch: Mapped[UUID] = mapped_column(primary_key=True)
+    epoch: Mapped[UuidString] = mapped_column(primary_key=True)
     last_changed_at: Mapped[datetime]
 
 
@@ -31,7 +29,7 @@ class Record(Base):
     __tablename__ = "records"
     __table_args__ = (
         Index(None, "owner_id", "changed_at"),
-        Index(None, "athlete_id", "changed_at"),
+        Index(None, "owner_id", "athlete_id", "changed_at"),
         Index(
             "ix_records_colleague_email",
             text("(content ->> 'colleagueEmail')"),
@@ -39,16 +37,18 @@ class Record(Base):
         ),
     )
 
-    id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UuidString] = mapped_column(primary_key=True)
     type: Mapped[RecordType] = mapped_column(Text, primary_key=True)
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey(Account.id, ondelete="CASCADE"))
+    # A foreign key's per-row trigger would take a quarter of an insert's time. Instead, writers
+    # and the deletion of an account exclude each other through the clock's lock.
+    owner_id: Mapped[UuidString]
     # The athlete and the session that the record is, or is beneath.
-    athlete_id: Mapped[UUID | None]
-    session_id: Mapped[UUID | None]
+    athlete_id: Mapped[UuidString | None]
+    session_id: Mapped[UuidString | None]
     # The record exactly as the API returns it (see records.py), or NULL for a tombstone.
     content: Mapped[Content | None] = mapped_column(JSON(none_as_null=True))
     changed_at: Mapped[datetime]
     # The device that wrote `content`. For a conflict, the one that wrote the losing version.
-    device_id: Mapped[UUID | None]
+    device_id: Mapped[UuidString | None]
     # The highest sequence that each device has pushed for this record, by device id.
     sequences: Mapped[dict[str, int]] = mapped_column(JSON, default=dict)

@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from sqlalchemy.orm import Session
 
 from saltus.errors import ForbiddenError, NotFoundError
@@ -8,7 +6,7 @@ from saltus.sync.records import RecordType
 
 
 def get_owned_content(
-    db: Session, owner_id: UUID, record_type: RecordType, record_id: UUID
+    db: Session, owner_id: str, record_type: RecordType, record_id: str
 ) -> Content:
     record = db.get(Record, (record_id, record_type))
     if record and record.owner_id != owner_id:

@@ -1,7 +1,6 @@
 """Builds a page of a pull in one statement, and therefore from one snapshot."""
 
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import text
 from sqlalchemy.orm import Session
@@ -88,7 +87,7 @@ SELECT_PAGE = text(f"""
 """)
 
 
-def pull_page(db: Session, account_id: UUID, since: datetime | None, limit: int) -> str:
+def pull_page(db: Session, account_id: str, since: datetime | None, limit: int) -> str:
     """Return the JSON of a `PullResponse`."""
     parameters = {"account_id": account_id, "since": since or MIN_TIMESTAMP, "limit": limit}
     page: str = db.execute(SELECT_PAGE, parameters).scalar_one()

@@ -1,26 +1,29 @@
 from sqlalchemy.orm import Session
 
 from saltus.auth.models import Account
+from saltus.auth.tokens import get_token_account
 from saltus.errors import ConflictError
 from saltus.live.notifications import notify_accounts
 from saltus.shares.grants import mark_grants_changed
 from saltus.shares.service import save_share
-from saltus.sync.changes import PushedChange, collect_record_ids, has_tombstone, normalize_change
+from saltus.sync.changes import PushedChange, collect_record_ids, has_tombstone, normalize_changes
 from saltus.sync.clock import advance_clock
 from saltus.sync.deletes import erase_subtrees, select_allowed_deletes
 from saltus.sync.merge import ChangeResult, Merge, build_result
 from saltus.sync.records import ShareInput
 from saltus.sync.rejections import check_changes
 from saltus.sync.schemas import PushRequest
-from saltus.sync.storage import RecordKey, load_records, save_records
+from saltus.sync.storage import RecordKey, delete_records, insert_records, load_records
 
 
 def push_changes(db: Session, account: Account, request: PushRequest) -> dict[str, object]:
     """Apply all of the changes or none, and return the content of a `PushResponse`."""
-    changes = [normalize_change(change) for change in request.changes]
+    changes = normalize_changes(request)
     record_ids = collect_record_ids(changes)
 
     changed_at, epoch = advance_clock(db)
+    # The account can have been deleted while the request waited for the lock.
+    get_token_account(db, account.id, account.token_version)
     if request.epoch not in (None, epoch):
         raise ConflictError("epoch_mismatch", "The server was restored from a backup.", epoch)
     stored = load_records(db, record_ids)
@@ -60,10 +63,11 @@ def apply_deletes(
 
 
 def save_merge(db: Session, merge: Merge) -> None:
-    records = list(merge.modified.values())
+    records = merge.modified.values()
     if not records:
         return
-    save_records(db, records)
+    delete_records(db, merge.modified.keys() & merge.initial_keys)
+    insert_records(db, records)
     athlete_ids = {record.athlete_id for record in records if record.athlete_id}
     colleague_ids = mark_grants_changed(db, merge.owner_id, athlete_ids, merge.changed_at)
     notify_accounts(db, [merge.owner_id, *colleague_ids])

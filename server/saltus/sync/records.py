@@ -2,11 +2,10 @@
 
 from datetime import date
 from typing import Annotated, Literal
-from uuid import UUID
 
 from pydantic import Field, NonNegativeFloat, StringConstraints
 
-from saltus.schemas import ApiModel, EmailAddress, Label, Name, Notes, Text, Timestamp
+from saltus.schemas import ApiModel, EmailAddress, Id, Label, Name, Notes, Text, Timestamp
 
 RecordType = Literal["athlete", "session", "trial", "report", "share", "conflict"]
 Gesture = Literal["SJ", "CMJ", "CMJ_L", "CMJ_R", "ABK", "DJ", "RJ", "custom"]
@@ -17,7 +16,7 @@ Index = Annotated[int, Field(ge=0, lt=2**31)]
 
 
 class AthleteInput(ApiModel):
-    id: UUID
+    id: Id
     name: Name
     birth_date: date | None
     sex: Literal["F", "M", "other"] | None
@@ -34,8 +33,8 @@ class AthleteInput(ApiModel):
 
 
 class SessionInput(ApiModel):
-    id: UUID
-    athlete_id: UUID
+    id: Id
+    athlete_id: Id
     protocol: Literal["manual", "smart"]
     started_at: Timestamp
     ended_at: Timestamp | None
@@ -49,9 +48,9 @@ class SessionInput(ApiModel):
 
 
 class TrialInput(ApiModel):
-    id: UUID
-    session_id: UUID
-    athlete_id: UUID
+    id: Id
+    session_id: Id
+    athlete_id: Id
     gesture: Gesture
     label: Label | None
     order: Index
@@ -75,9 +74,9 @@ class Indicators(ApiModel):
 
 
 class ReportInput(ApiModel):
-    id: UUID = Field(description="Equals `sessionId`.")
-    session_id: UUID
-    athlete_id: UUID
+    id: Id = Field(description="Equals `sessionId`.")
+    session_id: Id
+    athlete_id: Id
     indicators: Indicators
     text: Annotated[Text, StringConstraints(max_length=20_000)]
     generated_at: Timestamp
@@ -85,8 +84,8 @@ class ReportInput(ApiModel):
 
 
 class ShareInput(ApiModel):
-    id: UUID
-    athlete_id: UUID
+    id: Id
+    athlete_id: Id
     colleague_email: EmailAddress
     status: Literal["pending", "active", "revoked"] = Field(
         description="A device can only revoke; the server chooses between pending and active."
@@ -98,12 +97,12 @@ class ShareInput(ApiModel):
 class ConflictInput(ApiModel):
     """A device can only dismiss a conflict."""
 
-    id: UUID
+    id: Id
     deleted: Literal[True]
 
 
 class ServerFields(ApiModel):
-    owner_id: UUID
+    owner_id: Id
     changed_at: Timestamp = Field(description="Server time, and the version of the record.")
 
 
@@ -124,16 +123,16 @@ class Report(ServerFields, ReportInput):
 
 
 class Share(ServerFields, ShareInput):
-    colleague_id: UUID | None
+    colleague_id: Id | None
 
 
 class Conflict(ServerFields):
     """The version of a record that lost against another device's write."""
 
-    id: UUID
-    athlete_id: UUID
+    id: Id
+    athlete_id: Id
     record_type: Literal["athlete", "session", "trial"]
-    record_id: UUID
+    record_id: Id
     reason: ConflictReason
     losing_version: Athlete | Session | Trial
     updated_at: Timestamp

@@ -1,12 +1,13 @@
 """Finds the changes that make the server refuse a whole push, and names each of them."""
 
+import re
 from typing import Any, get_args
-from uuid import UUID
 
 from fastapi import status
 
 from saltus.auth.models import Account
 from saltus.errors import ApiError, ErrorResponse, FieldError, Rejection, RejectionReason
+from saltus.schemas import UUID_PATTERN
 from saltus.sync.changes import PushedChange, has_tombstone
 from saltus.sync.records import RecordType
 from saltus.sync.storage import RecordKey, StoredRecords
@@ -49,7 +50,7 @@ def find_rejection_reason(
     change: PushedChange,
     stored: StoredRecords,
     pushed: dict[RecordKey, PushedChange],
-    owner_id: UUID,
+    owner_id: str,
     owner_email: str,
 ) -> RejectionReason | None:
     for key in (change.key, *change.ancestor_keys):
@@ -99,8 +100,8 @@ def parse_record_type(change: Any) -> str | None:
     return None
 
 
-def parse_record_id(change: Any) -> UUID | None:
-    try:
-        return UUID(str(change["record"]["id"]))
-    except (KeyError, TypeError, ValueError):
-        return None
+def parse_record_id(change: Any) -> str | None:
+    match change:
+        case {"record": {"id": str(record_id)}} if re.fullmatch(UUID_PATTERN, record_id):
+            return record_id
+    return None

@@ -1,11 +1,10 @@
 """The messages of push and pull."""
 
 from typing import Annotated, Literal, Self
-from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from saltus.schemas import ApiModel, Timestamp
+from saltus.schemas import ApiModel, Id, Timestamp
 from saltus.sync import records
 from saltus.sync.records import RecordType
 
@@ -64,8 +63,8 @@ Change = AthleteChange | SessionChange | TrialChange | ReportChange | ShareChang
 
 
 class PushRequest(ApiModel):
-    device_id: UUID
-    epoch: UUID | None = Field(description="Null until the device has received an epoch.")
+    device_id: Id
+    epoch: Id | None = Field(description="Null until the device has received an epoch.")
     changes: list[Annotated[Change, Field(discriminator="type")]] = Field(
         max_length=MAX_PUSH_CHANGES
     )
@@ -74,7 +73,7 @@ class PushRequest(ApiModel):
 class BaseResult(ApiModel):
     """`record` is the stored record, and null exactly when the record is deleted."""
 
-    id: UUID
+    id: Id
     status: ChangeStatus
     conflict: records.Conflict | None = Field(description="The entry that this change created.")
 
@@ -113,7 +112,7 @@ Result = AthleteResult | SessionResult | TrialResult | ReportResult | ShareResul
 
 
 class PushResponse(ApiModel):
-    epoch: UUID
+    epoch: Id
     results: list[Annotated[Result, Field(discriminator="type")]] = Field(
         description="One for each change, in the order of the request."
     )
@@ -156,7 +155,7 @@ PulledChange = (
 
 class Removal(ApiModel):
     type: RecordType
-    id: UUID
+    id: Id
 
 
 class PullResponse(ApiModel):
@@ -164,4 +163,4 @@ class PullResponse(ApiModel):
     removals: list[Removal]
     next_since: Timestamp
     has_more: bool
-    epoch: UUID
+    epoch: Id

@@ -3,8 +3,9 @@
 from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import datetime
-from uuid import UUID
+from typing import cast
 
+import psycopg
 from pydantic import TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import text
@@ -13,21 +14,21 @@ from sqlalchemy.orm import Session
 from saltus.sync.models import Content
 from saltus.sync.records import RecordType
 
-RecordKey = tuple[RecordType, UUID]
+RecordKey = tuple[RecordType, str]
 
 
 @dataclass(slots=True)
 class StoredRecord:
     """A row of `models.Record`."""
 
-    id: UUID
+    id: str
     type: RecordType
-    owner_id: UUID
-    athlete_id: UUID | None
-    session_id: UUID | None
+    owner_id: str
+    athlete_id: str | None
+    session_id: str | None
     content: Content | None
     changed_at: datetime
-    device_id: UUID | None
+    device_id: str | None
     sequences: dict[str, int] = field(default_factory=dict)
 
 
@@ -38,25 +39,48 @@ record_list_adapter = TypeAdapter(list[StoredRecord])
 LOAD_RECORDS = text("""
     SELECT coalesce(json_agg(records), '[]')::text
     FROM records
-    WHERE id = ANY(ARRAY(SELECT json_array_elements_text(CAST(:ids AS json))::uuid))
+    WHERE id = ANY(string_to_array(:ids, ',')::uuid[])
 """)
 
-SAVE_RECORDS = text("""
-    INSERT INTO records
-    SELECT * FROM json_populate_recordset(NULL::records, CAST(:rows AS json))
-    ON CONFLICT (id, type) DO UPDATE
-    SET content = excluded.content,
-        changed_at = excluded.changed_at,
-        device_id = excluded.device_id,
-        sequences = excluded.sequences
+DELETE_RECORDS = text("""
+    DELETE FROM records
+    USING unnest(CAST(:types AS text[]), CAST(:ids AS uuid[])) AS target(type, id)
+    WHERE records.id = target.id AND records.type = target.type
 """)
 
+COPY_RECORDS = """
+    COPY records (
+        id, type, owner_id, athlete_id, session_id, content, changed_at, device_id, sequences
+    ) FROM STDIN
+"""
 
-def load_records(db: Session, record_ids: Collection[UUID]) -> StoredRecords:
-    rows = db.execute(LOAD_RECORDS, {"ids": to_json(record_ids).decode()}).scalar_one()
+
+def load_records(db: Session, record_ids: Collection[str]) -> StoredRecords:
+    rows = db.execute(LOAD_RECORDS, {"ids": ",".join(record_ids)}).scalar_one()
     return {(record.type, record.id): record for record in record_list_adapter.validate_json(rows)}
 
 
-def save_records(db: Session, records: list[StoredRecord]) -> None:
-    if records:
-        db.execute(SAVE_RECORDS, {"rows": record_list_adapter.dump_json(records).decode()})
+def delete_records(db: Session, keys: Collection[RecordKey]) -> None:
+    if keys:
+        types, ids = zip(*keys, strict=True)
+        db.execute(DELETE_RECORDS, {"types": list(types), "ids": list(ids)})
+
+
+def insert_records(db: Session, records: Collection[StoredRecord]) -> None:
+    """COPY is about twice as fast as one INSERT that unpacks the rows from JSON."""
+    connection = cast(psycopg.Connection, db.connection().connection.driver_connection)
+    with connection.cursor() as cursor, cursor.copy(COPY_RECORDS) as copy:
+        for record in records:
+            copy.write_row(
+                (
+                    record.id,
+                    record.type,
+                    record.owner_id,
+                    record.athlete_id,
+                    record.session_id,
+                    to_json(record.content).decode() if record.content else None,
+                    record.changed_at,
+                    record.device_id,
+                    to_json(record.sequences).decode(),
+                )
+            )

@@ -38,7 +38,8 @@ class Database:
 
     def terminate_connections(self):
         maintenance_database.execute(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = :name",
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+            " WHERE datname = :name AND usename = current_user",
             name=self.name,
         )
 
@@ -64,4 +65,5 @@ def create_migrated_database():
             command.upgrade(ALEMBIC_CONFIG, "head")
         yield database
     finally:
-        maintenance_database.execute(f"DROP DATABASE {database.name} WITH (FORCE)")
+        database.terminate_connections()
+        maintenance_database.execute(f"DROP DATABASE {database.name}")
