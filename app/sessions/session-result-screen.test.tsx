@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
@@ -79,6 +79,12 @@ describe('statistics', () => {
   });
 });
 
+it('renders only the visible rows of 300 trials', async () => {
+  await openResult({ trials: buildHops(Array.from({ length: 300 }, () => 30)) });
+
+  expect((await screen.findAllByLabelText(/^Jump \d+:/)).length).toBeLessThan(50);
+});
+
 describe('corrections', () => {
   it('updates the statistics when a trial is discarded', async () => {
     await openResult();
@@ -123,8 +129,8 @@ describe('corrections', () => {
     await openResult();
 
     await pressButton('Move to another athlete');
-    await pressButton('Alba Ferrer');
-    await pressButton('Move');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Alba Ferrer' }));
+    await pressButton('Move session');
 
     expect(await screen.findByText(/^Alba Ferrer · /)).toBeVisible();
   });

@@ -12,10 +12,18 @@ import {
 import { useMoveTargets } from '@/hooks/use-move-targets';
 import type { Athlete } from '@/lib/records';
 
-type AthletePickerProps = { excludedAthleteId: string; onSelect: (athlete: Athlete) => void };
+type AthletePickerProps = {
+  excludedAthleteId: string;
+  selectedAthleteId: string | null;
+  onSelect: (athlete: Athlete) => void;
+};
 
 /** Searches the assessor's own athletes. */
-export function AthletePicker({ excludedAthleteId, onSelect }: AthletePickerProps) {
+export function AthletePicker({
+  excludedAthleteId,
+  selectedAthleteId,
+  onSelect,
+}: AthletePickerProps) {
   const [searchText, setSearchText] = useState('');
   const { data, isError, refetch } = useMoveTargets(excludedAthleteId, searchText);
 
@@ -32,7 +40,7 @@ export function AthletePicker({ excludedAthleteId, onSelect }: AthletePickerProp
       );
     }
     return (
-      <Panel isPadded={false}>
+      <Panel role="radiogroup" aria-label="Athletes" isPadded={false}>
         {data.athletes.map((athlete) => (
           <ListItem
             key={athlete.id}
@@ -40,8 +48,10 @@ export function AthletePicker({ excludedAthleteId, onSelect }: AthletePickerProp
             title={athlete.name}
             subtitle={athlete.team ?? athlete.sport ?? undefined}
             numberOfLines={2}
-            leading={<Avatar name={athlete.name} />}
-            hasChevron
+            leading={<Avatar name={athlete.name} isSelected={athlete.id === selectedAthleteId} />}
+            role="radio"
+            aria-checked={athlete.id === selectedAthleteId}
+            isSelected={athlete.id === selectedAthleteId}
             onPress={() => onSelect(athlete)}
           />
         ))}

@@ -19,8 +19,8 @@ export function DeleteSessionDialog({ detail, onCancel, onDeleted }: DeleteSessi
   return (
     <ConfirmDialog
       isVisible
-      title={`Delete the session of ${formatDate(session.startedAt)}?`}
-      message={`This deletes ${contents} of ${athlete.name}, for you and your colleagues. It cannot be undone.`}
+      title="Delete this session?"
+      message={`This deletes ${contents} of ${athlete.name} from ${formatDate(session.startedAt)}, for you and your colleagues. It cannot be undone.`}
       confirmLabel="Delete session"
       confirmIcon="trash-outline"
       isDestructive

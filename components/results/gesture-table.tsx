@@ -3,7 +3,7 @@ import { StatisticsTable } from '@/components/results/statistics-table';
 import { Panel, SectionHeader } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatMeasureSummary } from '@/lib/format/measures';
-import { formatCount } from '@/lib/format/text';
+import { attachUnits, formatCount } from '@/lib/format/text';
 import { summarizeMeasure } from '@/lib/metrics/summary';
 import type { TrialGroup } from '@/lib/metrics/trials';
 
@@ -30,7 +30,7 @@ export function GestureTable({ groups }: GestureTableProps) {
           isProminent
           rows={results.map(({ key, name, summary }) => ({
             key,
-            name,
+            name: attachUnits(name),
             detail: summary && <HorizontalBar fraction={summary.mean / maxMeanCm} thickness={6} />,
             values: formatMeasureSummary('heightCm', summary, formatter),
           }))}

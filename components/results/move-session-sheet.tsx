@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { AthletePicker } from '@/components/results/athlete-picker';
-import { BottomSheet, ConfirmDialog } from '@/components/ui';
+import { ActionButton, AppText, BottomSheet } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useMoveSession } from '@/hooks/use-session-corrections';
 import { selectMovedMassKg } from '@/lib/database/session-corrections';
@@ -19,28 +19,34 @@ export function MoveSessionSheet({ detail, onClose, onMoved }: MoveSessionSheetP
   const [target, setTarget] = useState<Athlete | null>(null);
   const move = useMoveSession(detail.session.id, onMoved);
 
+  const confirmation = target && (
+    <>
+      <AppText variant="small" color="textSecondary">
+        The session moves to the history of {target.name}. Its energy values will use a body mass of{' '}
+        {formatBodyMeasure(selectMovedMassKg(detail, target))} kg.
+      </AppText>
+      <ActionButton
+        label="Move session"
+        icon="swap-horizontal"
+        isBusy={move.isRunning}
+        onPress={() => move.run(target)}
+      />
+    </>
+  );
+
   return (
     <BottomSheet
       isVisible
       title="Move to another athlete"
       subtitle={`Recorded under ${detail.athlete.name}`}
       onClose={onClose}
+      footer={confirmation}
     >
-      <AthletePicker excludedAthleteId={detail.athlete.id} onSelect={setTarget} />
-      {target && (
-        <ConfirmDialog
-          isVisible
-          title={`Move to ${target.name}?`}
-          message={
-            `The session leaves the history of ${detail.athlete.name}. Its energy values will use ` +
-            `a body mass of ${formatBodyMeasure(selectMovedMassKg(detail, target))} kg.`
-          }
-          confirmLabel="Move"
-          isBusy={move.isRunning}
-          onConfirm={() => move.run(target)}
-          onCancel={() => setTarget(null)}
-        />
-      )}
+      <AthletePicker
+        excludedAthleteId={detail.athlete.id}
+        selectedAthleteId={target?.id ?? null}
+        onSelect={setTarget}
+      />
     </BottomSheet>
   );
 }

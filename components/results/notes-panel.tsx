@@ -29,9 +29,7 @@ export function NotesPanel({ notes, onEdit }: NotesPanelProps) {
           />
         )}
       </View>
-      <AppText color={notes ? 'textPrimary' : 'textTertiary'}>
-        {notes || 'Warm-up, surface, footwear, how the athlete felt.'}
-      </AppText>
+      <AppText color={notes ? 'textPrimary' : 'textTertiary'}>{notes || 'No notes yet.'}</AppText>
     </Panel>
   );
 }
@@ -39,5 +37,5 @@ export function NotesPanel({ notes, onEdit }: NotesPanelProps) {
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  editButton: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+  editButton: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ArmPanel } from '@/components/results/arm-panel';
 import { IndicatorPanel } from '@/components/results/indicator-panel';
 import { ProgressSection } from '@/components/results/progress-section';
-import { AppText, SectionHeader } from '@/components/ui';
+import { AppText, Panel, SectionHeader } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLayout } from '@/hooks/use-layout';
@@ -18,8 +18,13 @@ export function ReportContent({ source }: ReportContentProps) {
   const columnStyle = [styles.column, isSplit && styles.splitColumn];
 
   return (
-    <>
-      <AppText variant={isSplit ? 'paragraph' : 'small'}>{attachUnits(report.summary)}</AppText>
+    <View style={isSplit ? styles.sections : styles.column}>
+      <Panel>
+        <AppText variant={isSplit ? 'paragraph' : 'small'}>
+          <AppText variant={isSplit ? 'paragraphBold' : 'smallBold'}>Summary. </AppText>
+          {attachUnits(report.summary)}
+        </AppText>
+      </Panel>
       <View style={isSplit ? styles.splitColumns : styles.column}>
         <View style={columnStyle}>
           {report.indicators.map((section) => (
@@ -37,13 +42,13 @@ export function ReportContent({ source }: ReportContentProps) {
           </View>
         </View>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { gap: spacing.sm },
-  splitColumns: { flexDirection: 'row', gap: spacing.xl },
+  splitColumns: { flexDirection: 'row', gap: spacing.md },
   splitColumn: { flex: 1 },
   sections: { gap: spacing.md, marginTop: spacing.xs },
 });

@@ -1,6 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
 import { ReactiveTable } from '@/components/results/reactive-table';
 import { SeriesChart } from '@/components/results/series-chart';
 import { ListItem, MeasureValue, Panel, SectionHeader, Separator } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { summarizeSeries } from '@/lib/metrics/reactive';
 import type { Trial } from '@/lib/records';
@@ -21,23 +24,30 @@ export function SeriesPanel({ title, trials }: SeriesPanelProps) {
         <Separator />
         <ReactiveTable trials={trials} />
         <Separator />
-        <ListItem
-          title="Best-five RSI"
-          subtitle={describeBestFiveRsi(series)}
-          trailing={<MeasureValue value={formatRatio(series.bestFiveRsi.mean)} />}
-        />
+        <View style={styles.inset}>
+          <ListItem
+            title="Best-five RSI"
+            subtitle={describeBestFiveRsi(series)}
+            trailing={<MeasureValue value={formatRatio(series.bestFiveRsi.mean)} />}
+          />
+        </View>
         <Separator />
-        <ListItem
-          title="Height change"
-          subtitle={describeHeightChange(series)}
-          trailing={
-            <MeasureValue
-              value={formatChange(series.heightChangePct)}
-              unit={series.heightChangePct === null ? undefined : '%'}
-            />
-          }
-        />
+        <View style={styles.inset}>
+          <ListItem
+            title="Height change"
+            subtitle={describeHeightChange(series)}
+            trailing={
+              <MeasureValue
+                value={formatChange(series.heightChangePct)}
+                unit={series.heightChangePct === null ? undefined : '%'}
+              />
+            }
+          />
+        </View>
       </Panel>
     </>
   );
 }
+
+// Aligns a list item's text with the table above it.
+const styles = StyleSheet.create({ inset: { paddingHorizontal: spacing.xs } });

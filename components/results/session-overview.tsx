@@ -7,7 +7,8 @@ import { ReactiveSection } from '@/components/results/reactive-section';
 import type { SessionDialogName } from '@/components/results/session-dialog';
 import { SessionNotices } from '@/components/results/session-notices';
 import { SessionStrip } from '@/components/results/session-strip';
-import { Notice } from '@/components/ui';
+import { SessionSyncBadge } from '@/components/sync/session-sync-badge';
+import { Notice, SectionHeader } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { SessionDetail } from '@/lib/database/sessions';
 import { groupTrials } from '@/lib/metrics/trials';
@@ -39,6 +40,9 @@ export function SessionOverview({
       {groups.map((group) => (
         <ReactiveSection key={group.key} group={group} />
       ))}
+      {isOwner && (
+        <SectionHeader title="Session" trailing={<SessionSyncBadge sessionId={session.id} />} />
+      )}
       <NotesPanel
         notes={session.notes}
         onEdit={isOwner ? () => onOpenDialog('notes') : undefined}

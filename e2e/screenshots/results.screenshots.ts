@@ -95,9 +95,9 @@ test('corrections', async ({ seededDevice: { page }, captureScreen }) => {
 
   await pressButton(page, 'Move to another athlete');
   await captureScreen('result-move');
-  await pressButton(page, 'Alba Ferrer');
+  await page.getByRole('radio', { name: 'Alba Ferrer' }).click();
   await captureScreen('result-move-confirm');
-  await pressButton(page, 'Move');
+  await pressButton(page, 'Move session');
   await captureScreen('result-moved');
 });
 

@@ -1,9 +1,14 @@
-/** "Nora Vidal · 11 Jan 2027". The read-only mark comes first, so that a long name cannot hide it. */
+const MAX_LEADING_NAME_LENGTH = 24;
+
+/** "Nora Vidal · 11 Jan 2027". A long name comes last, so that truncation never hides the date. */
 export function formatSessionSubtitle(
   athleteName: string,
   dateText: string,
   isOwner: boolean,
 ): string {
-  const subtitle = `${athleteName} · ${dateText}`;
-  return isOwner ? subtitle : `Shared · read-only\n${subtitle}`;
+  const parts =
+    athleteName.length > MAX_LEADING_NAME_LENGTH
+      ? [dateText, athleteName]
+      : [athleteName, dateText];
+  return `${isOwner ? '' : 'Shared · read-only\n'}${parts.join(' · ')}`;
 }
