@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { useServices } from '@/context/services-context';
@@ -36,6 +37,8 @@ export function useAuthForm<Values extends FieldValues>({
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function sendRequest(values: Values) {
+    // The keyboard would cover the error message.
+    Keyboard.dismiss();
     try {
       await onSubmit(values);
     } catch (error) {

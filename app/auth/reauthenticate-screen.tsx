@@ -25,7 +25,7 @@ export function ReauthenticateScreen() {
     schema: passwordSchema,
     defaultValues: { password: '' },
     onSubmit: ({ password }) => auth.signIn({ email, password }),
-    errorMessages: { invalid_credentials: 'Wrong password, or this account was deleted.' },
+    errorMessages: { invalid_credentials: 'Wrong password. Try again, or reset it.' },
   });
   useCloseWithToast(!needsSignIn, 'positive', 'Signed in. Backup is on again.');
 

@@ -31,7 +31,7 @@ it.each([
   ['mm', { heightUnit: 'mm' }],
   ['Always ask', { bodyMassSource: 'ask' }],
   ['Light', { theme: 'light' }],
-  ['Read results', { isVoiceEnabled: true }],
+  ['Read aloud', { isVoiceEnabled: true }],
 ])('stores the preference "%s"', async (name, expected) => {
   const device = await createTestDevice();
   await renderSettings(device);

@@ -27,7 +27,7 @@ export function AccountBanner() {
       tone="primary"
       icon="mail-unread-outline"
       title="Verify your e-mail"
-      message="To receive athletes and send reports."
+      message="To share and send reports."
       action={{ label: 'Enter code', onPress: () => navigation.navigate('VerifyEmail') }}
     />
   );

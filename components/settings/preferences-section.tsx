@@ -53,7 +53,7 @@ export function PreferencesSection() {
           label="Voice"
           options={[
             { value: 'off', label: 'Off' },
-            { value: 'on', label: 'Read results' },
+            { value: 'on', label: 'Read aloud' },
           ]}
           value={isVoiceEnabled ? 'on' : 'off'}
           onChange={(value) => updateSettings({ isVoiceEnabled: value === 'on' })}

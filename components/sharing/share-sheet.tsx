@@ -59,8 +59,8 @@ export function ShareSheet({ athlete, isVisible, onClose }: ShareSheetProps) {
       }
     >
       <AppText variant="small" color="textSecondary">
-        Your colleague sees the whole athlete: the profile, every session and report, and all notes.
-        They can’t change anything.
+        They can read the whole athlete: profile, sessions, reports and all notes. They can’t edit
+        anything.
       </AppText>
       {!assessor.emailVerified && (
         <Notice

@@ -106,3 +106,14 @@ test('sharing', async ({ device, page, account, backend, captureScreen }) => {
   await getButton(page, `Revoke ${colleague.email}`).click();
   await captureScreen('share-revoke');
 });
+
+test('unreadable storage', async ({ page, captureScreen }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('Storage is unreadable');
+    };
+  });
+  await page.reload();
+  await expect(page.getByText('Saltus can’t open its data')).toBeVisible();
+  await captureScreen('storage-error');
+});
