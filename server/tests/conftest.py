@@ -21,8 +21,8 @@ def database():
 
 
 @pytest.fixture(scope="session")
-def smtp():
-    with SmtpServer() as server:
+def smtp(database):
+    with SmtpServer(database) as server:
         Thread(target=server.serve_forever, daemon=True).start()
         yield server
         server.shutdown()

@@ -87,7 +87,7 @@ def request_reset(body: ResetRequest, db: DatabaseSession) -> None:
 @router.post(
     "/reset-confirm",
     status_code=status.HTTP_204_NO_CONTENT,
-    dependencies=[ClientRateLimit],
+    dependencies=[ClientRateLimit, MailDelivery],
     responses=describe_errors(400, 429),
 )
 def confirm_reset(body: ResetConfirmRequest, db: DatabaseSession) -> None:
@@ -111,7 +111,9 @@ def request_verification(db: DatabaseSession, account: CurrentAccount) -> None:
 
 
 @router.post(
-    "/verify-confirm", dependencies=[ClientRateLimit], responses=describe_errors(400, 401, 429)
+    "/verify-confirm",
+    dependencies=[ClientRateLimit, MailDelivery],
+    responses=describe_errors(400, 401, 429),
 )
 def confirm_verification(
     body: VerifyConfirmRequest, db: DatabaseSession, account: CurrentAccount

@@ -70,8 +70,10 @@ def verify_address(db: Session, current_account: Account, code: str) -> Account:
 
 def mark_verified(db: Session, account: Account) -> None:
     """The caller holds the clock's lock, so no share of the address is created meanwhile."""
-    account.email_verified = True
-    shares.activate_pending_shares(db, account)
+    if not account.email_verified:
+        account.email_verified = True
+        shares.activate_pending_shares(db, account)
+        shares.send_withheld_invitations(db, account)
     notify_accounts(db, [account.id])
 
 

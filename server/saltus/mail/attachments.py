@@ -2,11 +2,16 @@
 
 import asyncio
 import os
+import time
+from contextlib import suppress
+from datetime import timedelta
 from pathlib import Path
 
 import aiofiles
 
 from saltus.config import get_settings
+
+UUID_GLOB = "????????-????-????-????-????????????"
 
 
 def get_attachment_path(mail_id: str) -> Path:
@@ -24,3 +29,12 @@ async def write_attachment(mail_id: str, content: bytes) -> None:
 
 def delete_attachment(mail_id: str) -> None:
     get_attachment_path(mail_id).unlink(missing_ok=True)
+
+
+def delete_attachments_older_than(age: timedelta) -> None:
+    cutoff_seconds = time.time() - age.total_seconds()
+    for path in get_settings().attachment_directory.glob(f"{UUID_GLOB}.pdf"):
+        # Another worker can delete the file first.
+        with suppress(FileNotFoundError):
+            if path.stat().st_mtime < cutoff_seconds:
+                path.unlink()

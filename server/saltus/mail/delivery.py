@@ -11,8 +11,9 @@ from sqlalchemy import func, select
 from saltus.config import get_settings
 from saltus.database import open_session
 from saltus.logs import describe_exception
-from saltus.mail.attachments import delete_attachment
+from saltus.mail.attachments import delete_attachment, delete_attachments_older_than
 from saltus.mail.models import OutboxMail
+from saltus.mail.outbox import MAIL_LIFETIME
 from saltus.mail.smtp import send_mail
 
 logger = logging.getLogger(__name__)
@@ -85,6 +86,8 @@ async def retry_mail_forever() -> None:
         try:
             while await to_thread.run_sync(deliver_next_mail, limiter=delivery_limiter):
                 pass
+            # A crash between writing a file and committing its row leaves a file without mail.
+            await to_thread.run_sync(delete_attachments_older_than, MAIL_LIFETIME)
         except Exception as error:
-            logger.error("Reading the outbox failed: %s", describe_exception(error))
+            logger.error("Processing the outbox failed: %s", describe_exception(error))
         await asyncio.sleep(get_settings().mail_retry_seconds)

@@ -1,5 +1,6 @@
 """Adds mail to the outbox and discards it, in the caller's transaction."""
 
+import re
 from datetime import UTC, datetime, timedelta
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
@@ -20,7 +21,7 @@ templates = Environment(
 
 def collapse_whitespace(text: str) -> str:
     """Return `text` as one line without control characters, as a mail header requires."""
-    return " ".join("".join(char if char.isprintable() else " " for char in text).split())
+    return re.sub(r"[\s\x00-\x1f\x7f-\x9f]+", " ", text).strip()
 
 
 def compose_mail(template: str, account_id: str, recipient: str, **context: object) -> OutboxMail:

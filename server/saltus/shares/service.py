@@ -133,8 +133,13 @@ def revoke_all_shares(db: Session) -> None:
 
 def activate_pending_shares(db: Session, colleague: Account) -> None:
     for share in list_live_shares(db, match_colleague_email(colleague.email)):
-        if share.status == "pending":
-            activate_share(db, share, colleague.id)
+        activate_share(db, share, colleague.id)
+
+
+def send_withheld_invitations(db: Session, owner: Account) -> None:
+    """Invite the colleagues with whom `owner` shared while the address was unverified."""
+    for share in list_live_shares(db, Record.owner_id == owner.id):
+        send_invitation(db, owner, share)
 
 
 def detach_account(db: Session, account: Account) -> None:

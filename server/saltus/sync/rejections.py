@@ -59,7 +59,7 @@ def find_rejection_reason(
             return "forbidden"
     if pushed[change.key] is not change:
         return "duplicate"
-    if change.type == "conflict" or has_tombstone(change, stored):
+    if change.type == "conflict":
         return None
     if change.type == "share" and change.fields["colleagueEmail"] == owner_email:
         return "self_share"
@@ -67,6 +67,8 @@ def find_rejection_reason(
     record = stored.get(change.key)
     if record and (record.athlete_id, record.session_id) != (change.athlete_id, change.session_id):
         return "parent_changed"
+    if has_tombstone(change, stored):
+        return None
     for key in change.ancestor_keys:
         ancestor = stored.get(key) or pushed.get(key)
         if ancestor is None and not change.is_delete:

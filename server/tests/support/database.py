@@ -31,6 +31,9 @@ class Database:
         condition = " AND ".join(f"{name} = :{name}" for name in columns) or "true"
         return self.execute(f"SELECT count(*) FROM {table} WHERE {condition}", **columns)[0][0]
 
+    def has_blocked_query(self):
+        return self.count_rows("pg_stat_activity", datname=self.name, wait_event_type="Lock") > 0
+
     def dump_rows(self):
         """Return the text of every row in every table."""
         tables = self.execute("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")

@@ -32,8 +32,9 @@ class SmtpServer(ThreadingTCPServer):
 
     daemon_threads = True
 
-    def __init__(self):
+    def __init__(self, database):
         super().__init__(("127.0.0.1", 0), SmtpHandler)
+        self._database = database
         self.port = self.server_address[1]
         self.reset_state()
 
@@ -44,6 +45,12 @@ class SmtpServer(ThreadingTCPServer):
 
     def list_messages(self, recipient):
         return [message for message in self.messages if message["To"] == recipient]
+
+    def list_delivered_messages(self, recipient, database=None):
+        """Wait until the outbox has nothing more for `recipient`, then list what arrived."""
+        outbox_database = database or self._database
+        wait_until(lambda: outbox_database.count_rows("outbox", recipient=recipient) == 0)
+        return self.list_messages(recipient)
 
     def wait_for_message(self, recipient):
         """Remove and return the oldest message to `recipient`."""

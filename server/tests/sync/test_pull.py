@@ -75,14 +75,7 @@ def test_pull_does_not_skip_a_transaction_that_commits_late(owner, tablet, datab
     with ThreadPoolExecutor() as executor, open_session() as slow_session:
         push_changes(slow_session, account, slow_request)
         fast_push = executor.submit(owner.push_record, "athlete", fast_athlete)
-        wait_until(
-            lambda: (
-                fast_push.done()
-                or database.count_rows(
-                    "pg_stat_activity", datname=database.name, wait_event_type="Lock"
-                )
-            )
-        )
+        wait_until(lambda: fast_push.done() or database.has_blocked_query())
         page_before_commit = tablet.pull()
         slow_session.commit()
 

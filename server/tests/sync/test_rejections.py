@@ -91,6 +91,16 @@ def test_session_cannot_move_to_another_athlete(owner, history):
     assert list_rejections(response) == [("session", session["id"], "parent_changed")]
 
 
+def test_live_session_cannot_move_beneath_a_tombstone(owner, history):
+    deleted_athlete = build_athlete()
+    owner.push_delete("athlete", deleted_athlete)
+    session = history["session"] | {"athleteId": deleted_athlete["id"]}
+
+    response = owner.send_push(owner.build_change("session", session))
+
+    assert list_rejections(response) == [("session", session["id"], "parent_changed")]
+
+
 def test_trial_cannot_name_another_athlete_than_its_session(owner, history):
     trial = build_trial(history["session"], athleteId=owner.push_history()["athlete"]["id"])
 
