@@ -8,7 +8,7 @@ import { TEST_LOGINS } from '@/dev/seed/test-logins';
 import { openSyncDevice } from '@/dev/testing/sync-device';
 import { createAthlete } from '@/lib/database/athletes';
 import type { Transaction } from '@/lib/database/database';
-import { insertRecord } from '@/lib/database/record-writes';
+import { createShare } from '@/lib/database/shares';
 import type { Athlete } from '@/lib/records';
 
 const RANDOM_SEED = 2027;
@@ -26,14 +26,7 @@ export async function seedAccounts(backend: Backend): Promise<void> {
   await coach.database.write((transaction) => recordSquad(transaction, COACH_SQUAD));
   await colleague.database.write(async (transaction) => {
     for (const athlete of await recordSquad(transaction, COLLEAGUE_SQUAD)) {
-      await insertRecord(transaction, 'share', {
-        id: transaction.createId(),
-        athleteId: athlete.id,
-        colleagueEmail: coachLogin.email,
-        colleagueId: null,
-        status: 'pending',
-        createdAt: transaction.timestamp,
-      });
+      await createShare(transaction, athlete.id, coachLogin.email);
     }
   });
   await coach.sync();
