@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BarLabel, UncountedBar } from '@/components/charts/bar-parts';
 import { FadeIn } from '@/components/recording/fade-in';
-import { AppText, Icon } from '@/components/ui';
-import { radius, size, spacing, type Theme } from '@/constants/theme';
+import { radius, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
 import { useFormatter } from '@/hooks/use-formatter';
 import { isCountedTrial } from '@/lib/metrics/trials';
@@ -31,13 +31,7 @@ export const TrialBars = memo(function TrialBars({ trials, maxBarHeight = 40 }: 
     : 'no counted jump';
 
   function renderBar(trial: RecordedTrial) {
-    if (!isCountedTrial(trial)) {
-      return (
-        <View style={[styles.uncountedBar, !trial.discarded && styles.invalidBar]}>
-          <Icon name="close" size={14} color={trial.discarded ? 'textTertiary' : 'caution'} />
-        </View>
-      );
-    }
+    if (!isCountedTrial(trial)) return <UncountedBar isDiscarded={trial.discarded} />;
     const isLatest = trial === latestTrial;
     const barStyle = [styles.bar, { height: (trial.heightCm / highestCm) * maxBarHeight }];
     return (
@@ -65,19 +59,6 @@ export const TrialBars = memo(function TrialBars({ trials, maxBarHeight = 40 }: 
   );
 });
 
-function BarLabel({ text, isEmphasized = false }: { text: string; isEmphasized?: boolean }) {
-  return (
-    <AppText
-      variant="footnote"
-      color={isEmphasized ? 'textPrimary' : 'textTertiary'}
-      align="center"
-      allowFontScaling={false}
-    >
-      {text}
-    </AppText>
-  );
-}
-
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     chart: { flexDirection: 'row', gap: 6 },
@@ -86,14 +67,4 @@ const createStyles = ({ colors }: Theme) =>
     bar: { minHeight: 2, borderRadius: radius.bar, backgroundColor: colors.primary },
     earlierBar: { opacity: 0.42 },
     emptyBar: { height: 2, borderRadius: radius.bar, backgroundColor: colors.separator },
-    uncountedBar: {
-      height: 20,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radius.bar,
-      borderWidth: size.edge,
-      borderStyle: 'dashed',
-      borderColor: colors.outline,
-    },
-    invalidBar: { borderColor: colors.cautionMark },
   });
