@@ -18,7 +18,7 @@ type Image = {
   markCss?: string;
 };
 
-// Android masks an adaptive icon to a circle of 61 % of its width, and a splash image to 67 %.
+// Android masks an adaptive icon to a circle of 61 % of its width.
 const IMAGES: Image[] = [
   { fileName: 'icon.png', markWidthPct: 68, background: GRADIENT },
   { fileName: 'adaptive-icon.png', markWidthPct: 44 },

@@ -17,7 +17,7 @@ type ServerProcessOptions = {
 /** A child process that can be stopped and started again. Both calls are idempotent. */
 export type ServerProcess = {
   start(): Promise<void>;
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
   getOutput(): string;
 };
 
@@ -46,9 +46,9 @@ export function createServerProcess(options: ServerProcessOptions): ServerProces
     });
   }
 
-  async function stop() {
+  async function stop(signal?: NodeJS.Signals) {
     if (!isRunning(child)) return;
-    child.kill();
+    child.kill(signal);
     await once(child, 'exit');
   }
 

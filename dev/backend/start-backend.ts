@@ -32,7 +32,7 @@ export type Backend = {
   query<Row extends QueryResultRow>(sql: string, values?: unknown[]): Promise<Row[]>;
   getApiOutput(): string;
   startApi(): Promise<void>;
-  stopApi(): Promise<void>;
+  stopApi(signal?: NodeJS.Signals): Promise<void>;
   /** SMTP and the mailbox share one process. Caught mail survives a restart. */
   startSmtp(): Promise<void>;
   stopSmtp(): Promise<void>;

@@ -23,6 +23,8 @@ const TEST_SETTINGS = {
 
 type TestBackendOptions = {
   workerCount?: number;
+  /** Replaces DATABASE_URL as the PostgreSQL server to create the database on. */
+  postgresUrl?: string;
   /** Overrides the server's environment variables. */
   settings?: Record<string, string>;
 };
@@ -30,7 +32,7 @@ type TestBackendOptions = {
 /** Starts a backend on a new database and free loopback ports. `stop` also deletes its data. */
 export async function startTestBackend(options: TestBackendOptions = {}): Promise<Backend> {
   const name = `saltus_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(DATABASE_URL, name);
+  const databaseUrl = replaceDatabaseName(options.postgresUrl ?? DATABASE_URL, name);
   const dataDirectory = path.join(tmpdir(), name);
 
   async function deleteData() {
