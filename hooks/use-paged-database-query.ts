@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import { useDatabase } from '@/context/database-context';
 import type { Page } from '@/lib/database/athlete-list';
@@ -25,7 +26,7 @@ export function usePagedDatabaseQuery<Row>(
   query: (reader: Reader, page: Page) => Promise<Row[]>,
 ): PagedRows<Row> {
   const database = useDatabase();
-  const { data, isError, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam: offset }) =>
       database.read((reader) => query(reader, { offset, limit: PAGE_SIZE })),
@@ -37,16 +38,17 @@ export function usePagedDatabaseQuery<Row>(
     placeholderData: keepPreviousData,
   });
 
-  async function loadNextPage() {
-    if (!hasNextPage) return;
-    // Cancelling a refetch would leave the loaded pages stale.
-    await fetchNextPage({ cancelRefetch: false });
-  }
+  // A write cancels a page that is loading, so the request stands until the rows change.
+  const [exhaustedRows, setExhaustedRows] = useState<Row[]>();
+  const needsNextPage = data === exhaustedRows && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
 
   return {
     rows: data,
     isError,
-    loadNextPage: () => void loadNextPage(),
+    loadNextPage: () => setExhaustedRows(data),
     reload: () => void refetch(),
   };
 }

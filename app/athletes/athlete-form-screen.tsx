@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { StackScreenProps } from '@/app/routes';
 import { AthleteFields } from '@/components/athletes/athlete-fields';
 import { AthleteLoader } from '@/components/athletes/athlete-loader';
@@ -55,7 +57,7 @@ function AthleteForm({ navigation, athlete }: AthleteFormProps) {
             label="Save athlete"
             isBusy={isSaving}
             onPress={submit}
-            style={{ flexGrow: 6 }}
+            style={styles.save}
           />
         </ActionBar>
       }
@@ -65,3 +67,6 @@ function AthleteForm({ navigation, athlete }: AthleteFormProps) {
     </ScreenLayout>
   );
 }
+
+// Save takes most of the width that Delete leaves.
+const styles = StyleSheet.create({ save: { flexGrow: 6 } });

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TabScreenProps } from '@/app/routes';
 import { AthletePane } from '@/components/athletes/athlete-pane';
@@ -11,6 +12,7 @@ import { useLayout } from '@/hooks/use-layout';
 
 export function AthletesScreen({ navigation }: TabScreenProps<'Athletes'>) {
   const { data: overview } = useRosterOverview();
+  const insets = useSafeAreaInsets();
   const [selectedAthleteId, setSelectedAthleteId] = useState<string | null>(null);
   const isSplit = useLayout() === 'split' && overview?.athleteCount !== 0;
   const paneAthleteId = isSplit ? (selectedAthleteId ?? overview?.firstAthleteId ?? null) : null;
@@ -18,8 +20,8 @@ export function AthletesScreen({ navigation }: TabScreenProps<'Athletes'>) {
   const clearSelection = useCallback(() => setSelectedAthleteId(null), []);
   const openAthlete = useCallback(
     (athleteId: string) => {
-      setSelectedAthleteId(athleteId);
-      if (!isSplit) navigation.navigate('AthleteDetail', { athleteId });
+      if (isSplit) setSelectedAthleteId(athleteId);
+      else navigation.navigate('AthleteDetail', { athleteId });
     },
     [isSplit, navigation],
   );
@@ -33,7 +35,9 @@ export function AthletesScreen({ navigation }: TabScreenProps<'Athletes'>) {
         </View>
         {isSplit && (
           <>
-            <Separator isVertical />
+            <View style={[styles.divider, { marginTop: -insets.top }]}>
+              <Separator isVertical />
+            </View>
             <View style={styles.detailPane}>
               {paneAthleteId !== null && (
                 <AthletePane
@@ -54,5 +58,6 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   singlePane: { flex: 1, maxWidth: size.contentWidth },
   listPane: { width: size.listPane },
+  divider: { flexDirection: 'row' },
   detailPane: { flex: 1 },
 });

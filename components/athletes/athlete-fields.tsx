@@ -1,12 +1,11 @@
 import { Controller } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BirthDateField } from '@/components/athletes/birth-date-field';
+import { FieldPair } from '@/components/athletes/field-pair';
 import { OptionalChoiceField } from '@/components/athletes/optional-choice-field';
 import { TeamSuggestions } from '@/components/athletes/team-suggestions';
 import { EMAIL_INPUT, NEXT_KEY } from '@/components/auth/input-props';
 import { FormTextField } from '@/components/ui';
-import { spacing } from '@/constants/theme';
 import type { AthleteFormMethods } from '@/hooks/use-athlete-form';
 import type { AthleteInput } from '@/lib/athletes/athlete-schema';
 import { SEX_LABELS } from '@/lib/format/profile';
@@ -21,14 +20,10 @@ const LEG_OPTIONS = [
   { value: 'right', label: 'Right' },
 ] as const;
 
-/** Two fields share a row only while each gets this width at the default text size. */
-const MIN_COLUMN_WIDTH = 156;
-
 type AthleteFieldsProps = { form: AthleteFormMethods; isNew: boolean };
 
 export function AthleteFields({ form, isNew }: AthleteFieldsProps) {
   const { control, setFocus } = form;
-  const column = [styles.column, { flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale }];
 
   function getReturnKeyProps(nextField: keyof AthleteInput) {
     return {
@@ -49,37 +44,45 @@ export function AthleteFields({ form, isNew }: AthleteFieldsProps) {
         autoCorrect={false}
         {...getReturnKeyProps('massKg')}
       />
-      <View style={styles.row}>
-        <FormTextField
-          control={control}
-          name="massKg"
-          label="Body mass"
-          isRequired
-          unit="kg"
-          inputMode="decimal"
-          style={column}
-          {...getReturnKeyProps('heightCm')}
-        />
-        <FormTextField
-          control={control}
-          name="heightCm"
-          label="Height"
-          unit="cm"
-          inputMode="decimal"
-          style={column}
-          {...getReturnKeyProps('sport')}
-        />
-      </View>
-      <View style={styles.row}>
-        <BirthDateField control={control} style={column} />
-        <FormTextField
-          control={control}
-          name="sport"
-          label="Sport"
-          style={column}
-          {...getReturnKeyProps('team')}
-        />
-      </View>
+      <FieldPair control={control} names={['massKg', 'heightCm']}>
+        {(columnProps) => (
+          <>
+            <FormTextField
+              control={control}
+              name="massKg"
+              label="Body mass"
+              isRequired
+              unit="kg"
+              inputMode="decimal"
+              {...columnProps}
+              {...getReturnKeyProps('heightCm')}
+            />
+            <FormTextField
+              control={control}
+              name="heightCm"
+              label="Height"
+              unit="cm"
+              inputMode="decimal"
+              {...columnProps}
+              {...getReturnKeyProps('sport')}
+            />
+          </>
+        )}
+      </FieldPair>
+      <FieldPair control={control} names={['birthDate', 'sport']}>
+        {(columnProps) => (
+          <>
+            <BirthDateField control={control} {...columnProps} />
+            <FormTextField
+              control={control}
+              name="sport"
+              label="Sport"
+              {...columnProps}
+              {...getReturnKeyProps('team')}
+            />
+          </>
+        )}
+      </FieldPair>
       <Controller
         control={control}
         name="sex"
@@ -126,8 +129,3 @@ export function AthleteFields({ form, isNew }: AthleteFieldsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  column: { flexGrow: 1, flexShrink: 1 },
-});

@@ -64,6 +64,8 @@ export function AthleteHeader({
     );
   }
 
+  const affiliation = joinParts([athlete.sport, athlete.team]);
+
   return (
     <View style={styles.wideHeader}>
       {onBack && (
@@ -79,9 +81,10 @@ export function AthleteHeader({
           ) : (
             <Badge label={SHARED_LABEL} tone="secondary" icon="people" />
           )}
+          {affiliation !== '' && <Badge label={affiliation} />}
         </View>
         <AppText variant="small" color="textSecondary" numberOfLines={2}>
-          {joinParts([athlete.sport, athlete.team, formatProfileLine(athlete, formatter)])}
+          {formatProfileLine(athlete, formatter)}
         </AppText>
       </View>
       {isOwner && (
@@ -126,6 +129,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   name: { flexShrink: 1 },
 });

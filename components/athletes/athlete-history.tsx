@@ -92,7 +92,7 @@ export function AthleteHistory({ athlete, isWide, bottomInset }: AthleteHistoryP
           )}
           {!isWide && <UnfinishedSessionBanner athleteId={athlete.id} />}
           <ProfilePanel athlete={athlete} progress={progress} isWide={isWide} />
-          {hasSessions && <ProgressCharts progress={progress} />}
+          {hasSessions && <ProgressCharts progress={progress} screenMargin={paddingHorizontal} />}
           {isWide && latestReport && <LatestReport report={latestReport} />}
           {hasSessions && (
             <SectionHeader title="History" detail={formatCount(progress.sessionCount, 'session')} />

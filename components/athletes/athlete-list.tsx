@@ -1,16 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Keyboard,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type RefreshControlProps,
-} from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AthleteRow } from '@/components/athletes/athlete-row';
+import { EmptyRoster } from '@/components/athletes/empty-roster';
 import { NoMatchView } from '@/components/athletes/no-match-view';
 import { OwnershipChips } from '@/components/athletes/ownership-chips';
+import { AccountBanner } from '@/components/auth/account-banner';
+import { UnfinishedSessionBanner } from '@/components/recording/unfinished-session-banner';
 import {
   ErrorView,
   LoadingRows,
@@ -20,6 +17,9 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSetting } from '@/context/settings-context';
+import { useSyncNow } from '@/context/sync-context';
+import { useTheme } from '@/context/theme-context';
+import { useAction } from '@/hooks/use-action';
 import { useAthleteSummaries } from '@/hooks/use-athlete-list';
 import type { AthleteFilter, AthleteSummary } from '@/lib/database/athlete-list';
 
@@ -27,23 +27,19 @@ const NO_FILTER: AthleteFilter = { searchText: '', ownership: 'all' };
 const MIN_SPARKLINE_WINDOW_WIDTH = 360;
 
 type AthleteListProps = {
+  isRosterEmpty: boolean;
   selectedAthleteId: string | null;
   onOpenAthlete: (athleteId: string) => void;
-  banners: ReactNode;
-  refreshControl: ReactElement<RefreshControlProps>;
 };
 
-export function AthleteList({
-  selectedAthleteId,
-  onOpenAthlete,
-  banners,
-  refreshControl,
-}: AthleteListProps) {
+export function AthleteList({ isRosterEmpty, selectedAthleteId, onOpenAthlete }: AthleteListProps) {
   const listRef = useRef<FlashListRef<AthleteSummary>>(null);
   const [filter, setFilter] = useState(NO_FILTER);
   const { rows, isError, loadNextPage, reload } = useAthleteSummaries(filter);
+  const sync = useAction(useSyncNow(), { errorMessage: 'The sync didn’t finish. Try again.' });
   const heightUnit = useSetting('heightUnit');
-  const bottomInset = useBottomInset();
+  const { colors } = useTheme();
+  const paddingBottom = useBottomInset() + spacing.lg;
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < MIN_SPARKLINE_WINDOW_WIDTH;
   const athletes = isError ? [] : (rows ?? []);
@@ -55,19 +51,22 @@ export function AthleteList({
 
   function renderEmptyState() {
     if (isError) return <ErrorView title="The athletes didn’t load" onRetry={reload} />;
-    if (!rows) return <LoadingRows rowCount={6} />;
-    return <NoMatchView filter={filter} onClear={() => changeFilter(NO_FILTER)} />;
+    if (isRosterEmpty) return <EmptyRoster />;
+    if (!rows || filter === NO_FILTER) return <LoadingRows rowCount={6} />;
+    return <NoMatchView filter={filter} onClear={() => setFilter(NO_FILTER)} />;
   }
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label="Search athletes"
-          value={filter.searchText}
-          onChangeText={(searchText) => changeFilter({ searchText })}
-        />
-      </View>
+      {!isRosterEmpty && (
+        <View style={styles.search}>
+          <SearchField
+            label="Search athletes"
+            value={filter.searchText}
+            onChangeText={(searchText) => changeFilter({ searchText })}
+          />
+        </View>
+      )}
       <FlashList
         ref={listRef}
         data={athletes}
@@ -84,8 +83,14 @@ export function AthleteList({
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            {banners}
-            <OwnershipChips filter={filter} onChange={(ownership) => changeFilter({ ownership })} />
+            <UnfinishedSessionBanner />
+            <AccountBanner />
+            {!isRosterEmpty && (
+              <OwnershipChips
+                filter={filter}
+                onChange={(ownership) => changeFilter({ ownership })}
+              />
+            )}
             {athletes.length > 0 && (
               <SectionHeader title="By name" detail={`Latest CMJ, ${heightUnit}`} />
             )}
@@ -98,10 +103,17 @@ export function AthleteList({
         keyboardShouldPersistTaps="handled"
         // When enabled, it scrolls the first results of a new search out of view.
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
+        refreshControl={
+          <RefreshControl
+            refreshing={sync.isRunning}
+            onRefresh={sync.run}
+            tintColor={colors.primary}
+          />
+        }
         contentContainerStyle={{
+          flexGrow: isRosterEmpty ? 1 : 0,
           paddingHorizontal: spacing.lg,
-          paddingBottom: bottomInset + spacing.lg,
+          paddingBottom,
         }}
       />
     </>

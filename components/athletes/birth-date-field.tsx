@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
+import type { ColumnProps } from '@/components/athletes/field-pair';
 import { AppText, Field, FieldBox, Icon, IconButton, showToast, Touchable } from '@/components/ui';
 import { size, spacing } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
@@ -10,9 +11,9 @@ import { formatDate } from '@/lib/format/dates';
 
 const LABEL = 'Birth date';
 
-type BirthDateFieldProps = { control: AthleteFormMethods['control']; style: StyleProp<ViewStyle> };
+type BirthDateFieldProps = ColumnProps & { control: AthleteFormMethods['control'] };
 
-export function BirthDateField({ control, style }: BirthDateFieldProps) {
+export function BirthDateField({ control, ...columnProps }: BirthDateFieldProps) {
   const { DatePicker } = useServices();
   const theme = useTheme();
   const {
@@ -22,7 +23,7 @@ export function BirthDateField({ control, style }: BirthDateFieldProps) {
   const text = value === null ? 'Not set' : formatDate(value);
 
   return (
-    <Field label={LABEL} error={error?.message} style={style}>
+    <Field label={LABEL} error={error?.message} {...columnProps}>
       <DatePicker
         label={LABEL}
         value={value}

@@ -7,9 +7,9 @@ import { spacing } from '@/constants/theme';
 import { buildProgressCharts } from '@/lib/athletes/progress-charts';
 import type { AthleteProgress } from '@/lib/database/athlete-progress';
 
-type ProgressChartsProps = { progress: AthleteProgress };
+type ProgressChartsProps = { progress: AthleteProgress; screenMargin: number };
 
-export function ProgressCharts({ progress }: ProgressChartsProps) {
+export function ProgressCharts({ progress, screenMargin }: ProgressChartsProps) {
   const charts = useMemo(() => buildProgressCharts(progress), [progress]);
   const [requestedKeys, setRequestedKeys] = useState<string[]>([]);
   // The chart requested last comes first, directly under its chip.
@@ -36,7 +36,7 @@ export function ProgressCharts({ progress }: ProgressChartsProps) {
         />
       </View>
       {charts.optional.length > 0 && (
-        <ChipRow>
+        <ChipRow screenMargin={screenMargin}>
           {charts.optional.map(({ key, title, subtitle }) => (
             <ChoiceChip
               key={key}

@@ -65,6 +65,12 @@ export const ChartPanel = memo(function ChartPanel({ chart, emptyMessage }: Char
 const styles = StyleSheet.create({
   // The basis puts two panels side by side in a wrapping row that is wide enough.
   panel: { flexGrow: 1, flexShrink: 1, flexBasis: 300, gap: spacing.xs },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  header: {
+    minHeight: 24,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

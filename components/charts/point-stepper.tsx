@@ -37,7 +37,7 @@ export function PointStepper({
         onPress={() => previous && onSelectSession(previous.sessionId)}
       />
       <Touchable aria-live="polite" onPress={() => onOpenSession(sessionId)} style={styles.result}>
-        <AppText variant="paragraphBold" align="center">
+        <AppText variant={chart.series.length > 1 ? 'smallBold' : 'paragraphBold'} align="center">
           {formatSessionValues(chart, sessionId, formatter)}
         </AppText>
         <AppText variant="footnote" color="textSecondary" align="center">

@@ -59,10 +59,10 @@ export function ChoiceChip({
   );
 }
 
-type ChipRowProps = { children: ReactNode };
+type ChipRowProps = { children: ReactNode; screenMargin?: number };
 
 /** One line of chips that scrolls sideways through the screen margins. */
-export function ChipRow({ children }: ChipRowProps) {
+export function ChipRow({ children, screenMargin = spacing.lg }: ChipRowProps) {
   const styles = useStyles(createStyles);
 
   return (
@@ -70,8 +70,8 @@ export function ChipRow({ children }: ChipRowProps) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      style={[styles.row, { marginHorizontal: -screenMargin }]}
+      contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: screenMargin }}
     >
       {children}
     </ScrollView>
@@ -95,6 +95,5 @@ const createStyles = ({ colors, tones }: Theme) =>
     },
     selected: { borderColor: colors.primary, backgroundColor: tones.primary.tint },
     label: { flexShrink: 1 },
-    row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-    rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+    row: { flexGrow: 0, flexShrink: 0 },
   });

@@ -11,6 +11,8 @@ export type FieldProps = {
   isRequired?: boolean;
   hint?: string;
   error?: string;
+  /** For a narrow field whose parent shows the `FieldError` at full width. */
+  isErrorMessageHidden?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -27,6 +29,7 @@ export function Field({
   isRequired = false,
   hint,
   error,
+  isErrorMessageHidden = false,
   style,
   children,
 }: FieldLayoutProps) {
@@ -45,25 +48,33 @@ export function Field({
         )}
       </View>
       {children}
-      {error !== undefined && (
-        <View style={styles.error}>
-          <Icon name="alert-circle" size={18} color="critical" />
-          <AppText
-            role="alert"
-            aria-live="polite"
-            variant="smallBold"
-            color="critical"
-            style={styles.errorText}
-          >
-            {error}
-          </AppText>
-        </View>
-      )}
+      {error !== undefined && !isErrorMessageHidden && <FieldError message={error} />}
       {error === undefined && hint !== undefined && (
         <AppText variant="footnote" color="textTertiary">
           {hint}
         </AppText>
       )}
+    </View>
+  );
+}
+
+type FieldErrorProps = { message: string };
+
+export function FieldError({ message }: FieldErrorProps) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.error}>
+      <Icon name="alert-circle" size={18} color="critical" />
+      <AppText
+        role="alert"
+        aria-live="polite"
+        variant="smallBold"
+        color="critical"
+        style={styles.errorText}
+      >
+        {message}
+      </AppText>
     </View>
   );
 }

@@ -9,7 +9,7 @@ export { Canvas } from './canvas';
 export { ChipRow, ChoiceChip } from './choice-chip';
 export { ConfirmDialog, DiscardDialog } from './confirm-dialog';
 export { ErrorView } from './error-view';
-export { Field, FieldBox } from './field';
+export { Field, FieldBox, FieldError } from './field';
 export { FormTextField } from './form-text-field';
 export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';

@@ -8,7 +8,13 @@ type MeasureValueProps = { value: string; unit?: string; variant?: TextVariant; 
 /** A formatted number followed by its smaller unit. */
 export function MeasureValue({ value, unit, variant = 'numberLarge', color }: MeasureValueProps) {
   return (
-    <AppText variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit>
+    <AppText
+      variant={variant}
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      minimumFontScale={0.5}
+    >
       {value}
       {unit !== undefined && (
         <AppText variant="small" color="textTertiary" style={styles.unit}>{` ${unit}`}</AppText>

@@ -56,12 +56,16 @@ const createStyles = ({ colors }: Theme) => {
   return StyleSheet.create({
     panel: { ...surface, borderRadius: radius.panel },
     padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    row: { ...surface, borderTopWidth: 0 },
+    // FlashList ignores height differences of 1 pt, so only the last row may have an extra edge.
+    row: { ...surface, borderBottomWidth: 0 },
     firstRow: {
-      borderTopWidth: size.edge,
       borderTopLeftRadius: radius.panel,
       borderTopRightRadius: radius.panel,
     },
-    lastRow: { borderBottomLeftRadius: radius.panel, borderBottomRightRadius: radius.panel },
+    lastRow: {
+      borderBottomWidth: size.edge,
+      borderBottomLeftRadius: radius.panel,
+      borderBottomRightRadius: radius.panel,
+    },
   });
 };

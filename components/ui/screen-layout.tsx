@@ -27,6 +27,8 @@ type ScreenLayoutProps = {
   /** Pass false when a child scrolls, such as a `FlashList`. The content then fills the screen. */
   isScrollable?: boolean;
   refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  /** The space between a focused field and the keyboard or the action bar. */
+  focusedFieldMargin?: number;
   contentStyle?: StyleProp<ViewStyle>;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 };
@@ -38,6 +40,7 @@ export function ScreenLayout({
   width = 'content',
   isScrollable = true,
   refresh,
+  focusedFieldMargin = FOCUSED_FIELD_MARGIN,
   contentStyle,
   scrollRef,
 }: ScreenLayoutProps) {
@@ -56,7 +59,7 @@ export function ScreenLayout({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={actionBarHeight + FOCUSED_FIELD_MARGIN}
+          bottomOffset={actionBarHeight + focusedFieldMargin}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={styles.scrollContent}

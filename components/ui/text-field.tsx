@@ -21,6 +21,7 @@ export function TextField({
   isRequired,
   hint,
   error,
+  isErrorMessageHidden,
   style,
   unit,
   icon,
@@ -48,7 +49,14 @@ export function TextField({
   );
 
   return (
-    <Field label={label} isRequired={isRequired} hint={hint} error={error} style={style}>
+    <Field
+      label={label}
+      isRequired={isRequired}
+      hint={hint}
+      error={error}
+      isErrorMessageHidden={isErrorMessageHidden}
+      style={style}
+    >
       <TextBox
         aria-label={label}
         accessibilityHint={error ?? hint ?? unit}
