@@ -7,23 +7,26 @@ type ResourceState<Value> =
 export function useResource<Value>(
   load: () => Promise<Value>,
 ): ResourceState<Value> & { retry(): void } {
-  const [promise, setPromise] = useState(load);
+  const [attempt, setAttempt] = useState(() => loadResource(load));
   const [state, setState] = useState<ResourceState<Value>>({ status: 'loading' });
 
   useEffect(() => {
-    promise.then(
-      (value) => setState({ status: 'ready', value }),
-      (error: unknown) => {
-        console.warn('Loading a resource failed', error);
-        setState({ status: 'failed' });
-      },
-    );
-  }, [promise]);
+    void attempt.then(setState);
+  }, [attempt]);
 
   function retry() {
     setState({ status: 'loading' });
-    setPromise(load());
+    setAttempt(loadResource(load));
   }
 
   return { ...state, retry };
+}
+
+async function loadResource<Value>(load: () => Promise<Value>): Promise<ResourceState<Value>> {
+  try {
+    return { status: 'ready', value: await load() };
+  } catch (error) {
+    console.warn('Loading a resource failed', error);
+    return { status: 'failed' };
+  }
 }
