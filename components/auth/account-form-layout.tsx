@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SUBMIT_BUTTON_MARGIN } from '@/components/auth/input-props';
 import { AppText, IconTile, ScreenLayout, StackHeader, type IconName } from '@/components/ui';
 import { spacing, type Tone } from '@/constants/theme';
 
@@ -29,6 +30,7 @@ export function AccountFormLayout({
     <ScreenLayout
       width="form"
       header={<StackHeader title={title} onBack={navigation.goBack} />}
+      focusedFieldMargin={SUBMIT_BUTTON_MARGIN}
       contentStyle={styles.content}
     >
       <View style={styles.introduction}>

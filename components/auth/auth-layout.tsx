@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SUBMIT_BUTTON_MARGIN } from '@/components/auth/input-props';
 import { AppText, Icon, IconButton, Logo, ScreenLayout } from '@/components/ui';
 import { size, spacing } from '@/constants/theme';
 
@@ -14,7 +15,11 @@ type AuthLayoutProps = {
 /** The frame of the screens that precede sign-in. */
 export function AuthLayout({ title, message, onBack, children }: AuthLayoutProps) {
   return (
-    <ScreenLayout width="form" contentStyle={styles.content}>
+    <ScreenLayout
+      width="form"
+      focusedFieldMargin={SUBMIT_BUTTON_MARGIN}
+      contentStyle={styles.content}
+    >
       <View style={styles.navigation}>
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       </View>

@@ -30,3 +30,6 @@ export const CODE_INPUT = {
 } as const;
 
 export const NEXT_KEY = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
+
+/** Keeps the last field's hint and the button below it clear of the keyboard. */
+export const SUBMIT_BUTTON_MARGIN = 120;
