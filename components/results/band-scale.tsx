@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
 import { radius, spacing, type Theme } from '@/constants/theme';
@@ -11,6 +11,8 @@ const INACTIVE_OPACITY = 0.38;
 const SEGMENT_HEIGHT = 8;
 const MARKER_WIDTH = 9;
 const MARKER_HEIGHT = 22;
+/** In a narrower window, "Moderate 5–9.9" would break at its dash. */
+const MIN_SINGLE_LINE_WINDOW_WIDTH = 360;
 
 type BandScaleProps = { indicator: BandedIndicator; valuePct: number };
 
@@ -18,6 +20,8 @@ export function BandScale({ indicator, valuePct }: BandScaleProps) {
   const styles = useStyles(createStyles);
   const { tones } = useTheme();
   const formatter = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_LINE_WINDOW_WIDTH;
   const activeBand = getBand(indicator, valuePct);
   const limits = BANDS[indicator].map((band) => formatBandLimits(indicator, band, formatter));
 
@@ -37,7 +41,7 @@ export function BandScale({ indicator, valuePct }: BandScaleProps) {
             color={band === activeBand ? 'textPrimary' : 'textTertiary'}
             align="center"
           >
-            {limits[index]}
+            {isNarrow ? limits[index]?.replace(' ', '\n') : limits[index]}
           </AppText>
         </View>
       ))}

@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   name: { flex: 2, gap: spacing.sm },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 55 },
   emphasized: { fontFamily: fontFamily.monoSemiBold },
 });

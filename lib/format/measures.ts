@@ -10,11 +10,7 @@ const FORMAT_METHODS = {
   rsi: 'formatRatio',
 } as const satisfies Record<Measure, keyof Formatter>;
 
-export function formatMeasure(
-  measure: Measure,
-  value: number | null,
-  formatter: Formatter,
-): string {
+function formatMeasure(measure: Measure, value: number | null, formatter: Formatter): string {
   return formatter[FORMAT_METHODS[measure]](value);
 }
 

@@ -3,8 +3,8 @@ import { isValidFlight } from '@/lib/metrics/measures';
 import { calculateChangePct, calculateMedian } from '@/lib/metrics/statistics';
 import type { Trial } from '@/lib/records';
 
-export const SUSPECT_FLIGHT_MS = 800;
-export const SUSPECT_DEVIATION_PCT = 25;
+const SUSPECT_FLIGHT_MS = 800;
+const SUSPECT_DEVIATION_PCT = 25;
 const MIN_TRIALS_FOR_MEDIAN = 3;
 
 type LabelledTrial = Pick<Trial, 'gesture' | 'label'>;
