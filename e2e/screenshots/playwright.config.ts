@@ -16,10 +16,10 @@ const SMALL_PHONE = {
 export default defineConfig<DeviceOptions>(baseConfig, {
   testMatch: '*.screenshots.ts',
   projects: [
-    { name: 'phone-dark', use: { ...PHONE, colorScheme: 'dark', deviceScaleFactor: 2 } },
-    { name: 'phone-light', use: { ...PHONE, colorScheme: 'light', deviceScaleFactor: 2 } },
-    { name: 'tablet-dark', use: { ...TABLET, colorScheme: 'dark' } },
-    { name: 'tablet-light', use: { ...TABLET, colorScheme: 'light' } },
-    { name: 'small-dark', use: { ...SMALL_PHONE, colorScheme: 'dark', deviceScaleFactor: 2 } },
+    { name: 'phone-dark', use: { ...PHONE, theme: 'dark', deviceScaleFactor: 2 } },
+    { name: 'phone-light', use: { ...PHONE, theme: 'light', deviceScaleFactor: 2 } },
+    { name: 'tablet-dark', use: { ...TABLET, theme: 'dark' } },
+    { name: 'tablet-light', use: { ...TABLET, theme: 'light' } },
+    { name: 'small-dark', use: { ...SMALL_PHONE, theme: 'dark', deviceScaleFactor: 2 } },
   ],
 });

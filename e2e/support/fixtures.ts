@@ -5,12 +5,13 @@ import { findFreePort } from '@/dev/backend/ports';
 import { startPrintService } from '@/dev/print-service';
 import { seedAccounts } from '@/dev/seed/seed-accounts';
 import { TEST_LOGINS } from '@/dev/seed/test-logins';
+import type { Settings } from '@/lib/settings';
 
 import { startAppServer } from './app-server';
 import { openDevice, type Device, type SafeAreaInsets } from './device';
 import type { MatDriver } from './mat-driver';
 
-export type DeviceOptions = { safeAreaInsets: SafeAreaInsets };
+export type DeviceOptions = { safeAreaInsets: SafeAreaInsets; theme: Settings['theme'] };
 
 type TestFixtures = DeviceOptions & {
   /** Opens the app on another device, signed out. */
@@ -32,6 +33,7 @@ type WorkerFixtures = {
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+  theme: ['dark', { option: true }],
 
   backend: [
     async ({}, use) => {
@@ -51,13 +53,14 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  createDevice: async ({ browser, backend, printUrl, safeAreaInsets }, use) => {
+  createDevice: async ({ browser, backend, printUrl, safeAreaInsets, theme }, use) => {
     const uncaughtErrors: string[] = [];
     const cleanups: (() => Promise<void>)[] = [];
 
     await use(async () => {
       const appServer = await startAppServer(backend.apiUrl, printUrl);
       const context = await browser.newContext();
+      await context.addInitScript(storeInitialTheme, theme);
       context.on('weberror', (event) => {
         uncaughtErrors.push(event.error().stack || event.error().message);
       });
@@ -89,5 +92,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     await use(device);
   },
 });
+
+/** Runs in the page. */
+function storeInitialTheme(theme: Settings['theme']): void {
+  // A new page starts at about:blank, which has no storage.
+  if (location.protocol === 'about:') return;
+  localStorage.settings ??= JSON.stringify({ state: { theme }, version: 0 });
+}
 
 export { expect };
