@@ -46,7 +46,7 @@ export function LeaveSessionSheet({ recorder, exit }: LeaveSessionSheetProps) {
         icon="close"
         tone="critical"
         title="Abandon"
-        description="It stays in the history, but not in trends."
+        description="Kept in the history, not in trends."
         onPress={() => exit.end('abandoned')}
       />
     </BottomSheet>

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
 import { size, spacing, type TextVariant } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { MISSING_VALUE } from '@/lib/format/formatter';
 
 /** Height, flight, contact, energy and Q, in proportion to their longest values. */
-const COLUMN_WEIGHTS = [1, 0.95, 1.1, 1.15, 0.95];
-const MIN_REGULAR_WINDOW_WIDTH = 360;
+const COLUMN_WEIGHTS = [0.9, 0.9, 1.05, 1.25, 1];
 /** Seven columns cannot wrap, so their text grows only this much. */
 const MAX_FONT_SCALE = 1.3;
 
@@ -29,7 +30,7 @@ export function TrialCells({
   isHeader = false,
   'aria-label': accessibleName,
 }: TrialCellsProps) {
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const variant: TextVariant = isHeader ? 'footnote' : 'numberSmall';
 
   return (
@@ -41,7 +42,7 @@ export function TrialCells({
             key={index}
             variant={variant}
             color={isHeader ? 'textTertiary' : 'textPrimary'}
-            align="right"
+            align={value === MISSING_VALUE ? 'center' : 'right'}
             numberOfLines={isHeader ? 2 : 1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -77,7 +78,8 @@ export function LeadingCell({ text }: { text: string }) {
 
 export function TrialTableHeader() {
   const { heightUnit } = useFormatter();
-  const titles = [`Height\n${heightUnit}`, 'Flight\nms', 'Contact\nms', 'Energy\nJ', 'Q\nindex'];
+  const contact = useIsNarrow() ? 'Cont.' : 'Contact';
+  const titles = [`Height\n${heightUnit}`, 'Flight\nms', `${contact}\nms`, 'Energy\nJ', 'Q\nindex'];
   return <TrialCells isHeader leading="#" values={titles} />;
 }
 
@@ -86,6 +88,6 @@ const styles = StyleSheet.create({
   cells: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   leading: { width: 36, marginLeft: spacing.xs / 2 },
   narrowHeader: { letterSpacing: -0.5 },
-  narrowValue: { fontSize: 14 },
+  narrowValue: { fontSize: 14, letterSpacing: -0.8 },
   trailing: { width: size.touchTarget },
 });

@@ -1,13 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { radius, size, spacing, type ColorName, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import type { Highlight } from '@/lib/recording/highlight';
 import type { RecordedTrial } from '@/lib/recording/target';
-
-const MIN_REGULAR_WINDOW_WIDTH = 375;
 
 const OPEN_SLOTS = {
   ready: { title: 'Ready', caption: 'Jump now', color: 'primary', style: 'ready' },
@@ -63,7 +62,7 @@ type RecordedTrialSlotProps = {
 export function RecordedTrialSlot({ number, trial, highlight, onRedo }: RecordedTrialSlotProps) {
   const styles = useStyles(createStyles);
   const formatter = useFormatter();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const caption = (highlight && HIGHLIGHT_CAPTIONS[highlight]) ?? {
     text: `${formatter.formatMs(trial.flightMs)} ms flight`,
     color: 'textSecondary' as const,

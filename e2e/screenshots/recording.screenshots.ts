@@ -33,9 +33,11 @@ test('Manual session', async ({ page, mat, captureScreen }) => {
   await mat.dropJump({ flightMs: 860, contactMs: 240 });
   await captureScreen('manual-session-check-jump');
 
-  await getButton(page, 'Delete jump 2').first().click();
   await getButton(page, 'Pause').click();
   await captureScreen('manual-session-paused');
+  await getButton(page, 'Delete jump 8').click();
+  await captureScreen('manual-session-deleted');
+  await getButton(page, 'Undo').click();
 
   await getButton(page, 'Back').click();
   await captureScreen('session-leave');
