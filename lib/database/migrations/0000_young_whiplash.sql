@@ -94,6 +94,19 @@ CREATE TABLE `trials` (
 --> statement-breakpoint
 CREATE INDEX `trials_session` ON `trials` (`session_id`);--> statement-breakpoint
 CREATE INDEX `trials_athlete` ON `trials` (`athlete_id`,`gesture`);--> statement-breakpoint
+CREATE TABLE `report_emails` (
+	`id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`recipient` text NOT NULL,
+	`includes_notes` integer NOT NULL,
+	`status` text NOT NULL,
+	`failure_reason` text,
+	`attempt_count` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`accepted_at` text
+);
+--> statement-breakpoint
+CREATE INDEX `report_emails_session` ON `report_emails` (`session_id`);--> statement-breakpoint
 CREATE TABLE `conflicts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`reason` text NOT NULL,
