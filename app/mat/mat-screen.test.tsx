@@ -23,6 +23,11 @@ async function pressButton(name: string | RegExp): Promise<void> {
   await act(async () => void fireEvent.press(button));
 }
 
+/** React schedules its work with these, and work left on a fake clock would block later renders. */
+function installFakeTimers(): void {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+}
+
 afterEach(() => jest.useRealTimers());
 
 describe('finding a mat', () => {
@@ -38,7 +43,7 @@ describe('finding a mat', () => {
     const { mat } = await openMatTab({ arrange: (mat) => mat.setLocationOn(false) });
     mat.setInRange(false);
     mat.setLocationOn(true);
-    jest.useFakeTimers();
+    installFakeTimers();
 
     await pressButton('Scan again');
     await act(() => jest.advanceTimersByTimeAsync(SCAN_DURATION_MS));
@@ -79,7 +84,7 @@ describe('a connected mat', () => {
     ['stepOff', 'Off mat'],
   ] as const)('shows %s as "%s"', async (control, expected) => {
     const { mat } = await openMatTab({ isMatConnected: true });
-    jest.useFakeTimers();
+    installFakeTimers();
 
     act(() => mat[control]());
 

@@ -65,5 +65,5 @@ export function MatOverview() {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: size.touchTarget, marginTop: -spacing.xs, marginBottom: -spacing.md },
+  header: { minHeight: size.touchTarget, marginTop: 0, marginBottom: -spacing.lg },
 });
