@@ -1,4 +1,12 @@
 import type { Page } from '@playwright/test';
+import { subHours } from 'date-fns';
+
+import { buildAthleteProfile, buildSession, buildTrial } from '@/dev/testing/builders';
+import { buildJump } from '@/dev/testing/smart-trials';
+import { openSyncDevice } from '@/dev/testing/sync-device';
+import { createAthlete } from '@/lib/database/athletes';
+import type { Transaction } from '@/lib/database/database';
+import { insertRecord } from '@/lib/database/record-writes';
 
 import { expect, test } from './fixtures';
 
@@ -13,6 +21,31 @@ async function openAthlete(page: Page, name: string) {
   await page.getByRole('searchbox').fill(name);
   await getButton(page, new RegExp(`^${name},`)).click();
   await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+async function insertCmjHistory(
+  transaction: Transaction,
+  name: string,
+  heightsCm: number[],
+  intervalHours: number,
+) {
+  const { id: athleteId } = await createAthlete(transaction, buildAthleteProfile({ name }));
+  for (const [index, heightCm] of heightsCm.entries()) {
+    const startedAt = subHours(
+      new Date(),
+      (heightsCm.length - index) * intervalHours,
+    ).toISOString();
+    const { id: sessionId } = await insertRecord(
+      transaction,
+      'session',
+      buildSession({ athleteId, startedAt }),
+    );
+    await insertRecord(
+      transaction,
+      'trial',
+      buildTrial({ athleteId, sessionId, ...buildJump(heightCm) }),
+    );
+  }
 }
 
 test('a new account', async ({ device, account, page, captureScreen }) => {
@@ -71,3 +104,28 @@ test('an athlete', async ({ seededDevice: { page }, captureScreen }) => {
   await getButton(page, 'Delete athlete').click();
   await captureScreen('athlete-delete');
 });
+
+const CHART_CASES = [
+  { name: 'one-point', heightsCm: [31.2], intervalHours: 24 },
+  { name: 'equal-values', heightsCm: [30, 30], intervalHours: 1 },
+  {
+    name: '500-points',
+    heightsCm: Array.from({ length: 500 }, (_, index) => 28 + index / 80 + Math.sin(index)),
+    intervalHours: 48,
+  },
+];
+
+for (const { name, heightsCm, intervalHours } of CHART_CASES) {
+  test(`a chart with ${name}`, async ({ backend, account, device, page, captureScreen }) => {
+    const { database, sync } = await openSyncDevice(backend, account);
+    await database.write((transaction) =>
+      insertCmjHistory(transaction, 'Nora Vidal', heightsCm, intervalHours),
+    );
+    await sync();
+    await device.signIn(account);
+
+    await openAthlete(page, 'Nora Vidal');
+    await page.getByRole('img', { name: /^CMJ height chart/ }).click();
+    await captureScreen(`athlete-chart-${name}`);
+  });
+}
