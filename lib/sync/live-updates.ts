@@ -47,7 +47,7 @@ export function openLiveUpdates(
   function handleMessage({ data }: { data: unknown }) {
     failureCount = 0;
     setTimer(retryLater, HEARTBEAT_TIMEOUT_MS);
-    if (JSON.parse(String(data)).type === 'pull') onChange();
+    if (isPullMessage(data)) onChange();
   }
 
   function handleClose({ code }: { code?: number }) {
@@ -72,4 +72,13 @@ export function openLiveUpdates(
 
   connect();
   return { reconnect: connect, close };
+}
+
+function isPullMessage(data: unknown): boolean {
+  try {
+    return JSON.parse(String(data)).type === 'pull';
+  } catch {
+    // A message that is not the server's JSON announces nothing, and must not crash the app.
+    return false;
+  }
 }

@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '@/dev/testing/account-steps';
+import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { addAthlete, addSession } from '@/dev/testing/sync-steps';
+import { storeAthlete } from '@/dev/testing/test-database';
+import { deleteAthlete } from '@/lib/database/athletes';
+import type { RejectionReason } from '@/lib/database/schema/sync';
+import { createShare } from '@/lib/database/shares';
+import { listWaitingEntries, rejectEntry } from '@/lib/database/upload-queue';
+
+let device: TestDevice;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  device.server.failRequests('offline');
+});
+
+function renderScreen() {
+  return renderApp(device, { route: ['PendingUploads', undefined] });
+}
+
+function rejectOldestEntry(rejectionReason: RejectionReason) {
+  return device.database.write(async (transaction) => {
+    const [entry] = await listWaitingEntries(transaction, 1);
+    await rejectEntry(transaction, entry!, { rejectionReason, awaitedParentId: null });
+  });
+}
+
+it('explains an empty queue', async () => {
+  await renderScreen();
+
+  expect(await screen.findByRole('heading', { name: 'Nothing to upload' })).toBeVisible();
+});
+
+it('lists a session and its trials as one upload', async () => {
+  await addSession(device, await storeAthlete(device.database));
+
+  await renderScreen();
+
+  expect(await screen.findByText(/^Manual session, .* · 3 jumps$/)).toBeVisible();
+  expect(screen.getByText('4 changes, safe on this device')).toBeVisible();
+});
+
+it('opens a pending session', async () => {
+  await addSession(device, await storeAthlete(device.database));
+  const { navigation } = await renderScreen();
+
+  await pressButton(/Manual session/);
+
+  expect(navigation.getCurrentRoute()?.name).toBe('SessionResult');
+});
+
+it('names a pending delete', async () => {
+  const athlete = await storeAthlete(device.database);
+  await device.database.write((transaction) => deleteAthlete(transaction, athlete.id));
+
+  await renderScreen();
+
+  expect(await screen.findByText('Deleted athlete')).toBeVisible();
+});
+
+it('says why a change was rejected', async () => {
+  await addAthlete(device);
+  await rejectOldestEntry('invalid');
+
+  await renderScreen();
+
+  expect(await screen.findByText(/^Rejected. The cloud can’t accept one of its/)).toBeVisible();
+});
+
+it('sends a rejected change again on Sync now', async () => {
+  await addAthlete(device);
+  await rejectOldestEntry('invalid');
+  device.server.clearFault();
+  await renderScreen();
+
+  await pressButton('Sync now');
+
+  expect(await screen.findByRole('heading', { name: 'Nothing to upload' })).toBeVisible();
+  expect(device.server.records.listRecords('athlete')).toHaveLength(1);
+});
+
+it('cancels a rejected share', async () => {
+  const athlete = await storeAthlete(device.database);
+  await device.database.write((transaction) => createShare(transaction, athlete.id, 'a@b.test'));
+  await rejectOldestEntry('invalid');
+  await renderScreen();
+
+  await pressButton('Cancel this share');
+
+  expect(await screen.findByRole('heading', { name: 'Nothing to upload' })).toBeVisible();
+});
