@@ -19,7 +19,7 @@ import { createShare, revokeShare } from '@/lib/database/shares';
 const runProgram = promisify(execFile);
 const getBackend = setUpBackend();
 
-/** Dumps the database, and returns the function that restores it as server/README.md describes. */
+/** Dumps the database, and returns the function that restores it and starts a new epoch. */
 async function backUpServer(): Promise<() => Promise<void>> {
   const { databaseUrl, startApi, stopApi } = getBackend();
   const databaseOption = `--dbname=${databaseUrl.replace('+psycopg:', ':')}`;
