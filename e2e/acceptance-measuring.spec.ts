@@ -103,7 +103,7 @@ test.describe('with a mat and a 70 kg athlete', () => {
 
     await mat.setInRange(false);
 
-    await expect(page.getByText('Mat connection lost')).toBeVisible();
+    await expect(page.getByRole('alert').getByText('Mat connection lost')).toBeVisible();
     await expect(getButton(page, /^Reconnect/)).toBeVisible();
     await expect(getButton(page, /^Trial 1: 30.0 cm/)).toBeVisible();
 

@@ -65,6 +65,22 @@ test('Smart session', async ({ page, mat, captureScreen }) => {
   await mat.setInRange(false);
   await captureScreen('smart-session-lost');
 
+  await getButton(page, /^Abalakov jump,/).click();
+  await expect(page.getByText('Step 5 of 5')).toBeVisible();
+  await getButton(page, 'Skip step').click();
+  await captureScreen('smart-session-skip-last');
+  await getButton(page, 'Cancel').click();
+
   await mat.setBluetooth('denied');
   await captureScreen('smart-session-blocked');
+});
+
+test('Always ask for body mass', async ({ page, device, captureScreen }) => {
+  await page.reload();
+  await device.openTab('Settings');
+  await page.getByRole('radio', { name: 'Always ask' }).click();
+  await device.openTab('Athletes');
+  await getButton(page, /^Nora Vidal,/).click();
+  await getButton(page, 'New session').click();
+  await captureScreen('new-session-body-mass');
 });
