@@ -142,4 +142,14 @@ CREATE TABLE `upload_queue` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `upload_queue_record` ON `upload_queue` (`record_id`,`record_type`);--> statement-breakpoint
-CREATE INDEX `upload_queue_rejected` ON `upload_queue` (`awaited_parent_id`) WHERE rejection_reason is not null;
+CREATE INDEX `upload_queue_rejected` ON `upload_queue` (`awaited_parent_id`) WHERE rejection_reason is not null;--> statement-breakpoint
+CREATE TABLE `team_tests` (
+	`id` text PRIMARY KEY NOT NULL,
+	`team` text,
+	`protocol` text NOT NULL,
+	`status` text NOT NULL,
+	`started_at` text NOT NULL,
+	`step_index` integer NOT NULL,
+	`participants` text NOT NULL,
+	`queue` text NOT NULL
+);
