@@ -4,8 +4,9 @@ import { calculateHeightCm, TICK_MS } from '@/lib/metrics/measures';
 import type { Trial } from '@/lib/records';
 
 const HOP_COUNT = 10;
+const HOP_TEST_COUNT = 15;
 
-export type SessionKind = 'smart' | 'cmj_check' | 'repeated_jumps' | 'reactive';
+export type SessionKind = 'smart' | 'cmj_check' | 'repeated_jumps' | 'hop_test' | 'reactive';
 
 /** What an athlete achieves on a typical day. */
 export type Ability = {
@@ -29,6 +30,8 @@ export function generateJumpSets(kind: SessionKind, ability: Ability, random: Ra
       return [generateStandingSet('CMJ', ability, random)];
     case 'repeated_jumps':
       return [generateHopSet(ability, random)];
+    case 'hop_test':
+      return [generateHopSet(ability, random, HOP_TEST_COUNT)];
     case 'reactive':
       return [generateHopSet(ability, random), generateDropSet(ability, random)];
   }
@@ -52,8 +55,8 @@ function generateStandingSet(gesture: SmartGesture, ability: Ability, random: Ra
 }
 
 /** The first hop is a standing start. */
-function generateHopSet(ability: Ability, random: Random): JumpSet {
-  const jumps = Array.from({ length: HOP_COUNT }, (_, index) => ({
+function generateHopSet(ability: Ability, random: Random, hopCount = HOP_COUNT): JumpSet {
+  const jumps = Array.from({ length: hopCount }, (_, index) => ({
     flightMs: calculateFlightMs(varyValue(random, ability.cmjHeightCm * 0.78, 7)),
     contactMs: index === 0 ? null : roundToTick(varyValue(random, ability.hopContactMs, 7)),
   }));

@@ -37,13 +37,11 @@ type SyncEngineOptions = {
   database: Database;
   api: SyncApi;
   openLiveUpdates(onChange: () => void): LiveUpdates;
-  /** Runs when the queue has been pushed. A rejection is retried like a failed sync. */
-  afterSync?(signal: AbortSignal): Promise<void>;
 };
 
 /** Decides when to sync, and runs one sync at a time. */
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
-  const { database, api, openLiveUpdates, afterSync } = options;
+  const { database, api, openLiveUpdates } = options;
   const store = createStore<SyncStatus>(() => ({
     isSyncing: false,
     progress: null,
@@ -88,7 +86,6 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
         store.setState({ progress, failure: null }),
       );
       await loadLastSyncedAt();
-      await afterSync?.(signal);
       failureCount = 0;
       if (!signal.aborted && firstUnsentWriteMs === undefined) scheduleSync(POLL_INTERVAL_MS);
     } catch (error) {
