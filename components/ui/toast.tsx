@@ -21,6 +21,9 @@ type ToastContent = {
 const VISIBILITY_MS = 4000;
 const LONG_VISIBILITY_MS = 7000;
 
+/** A toast leaves the header's buttons reachable. */
+const HEADER_CLEARANCE = 64;
+
 let visibleToast: ToastContent | null = null;
 
 export function showToast(content: ToastContent): void {
@@ -72,7 +75,7 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={top + spacing.sm}
+      topOffset={top + HEADER_CLEARANCE}
       animationConfig={{ type: 'timing', duration }}
     />
   );

@@ -19,6 +19,7 @@ function getButton(page: Page, name: string | RegExp) {
 
 async function openAthlete(page: Page, name: string) {
   await page.getByRole('searchbox').fill(name);
+  await expect(getButton(page, /, (Owned|Shared)$/)).toHaveCount(1);
   await getButton(page, new RegExp(`^${name},`)).click();
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }

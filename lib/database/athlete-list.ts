@@ -1,6 +1,7 @@
 import {
   and,
   between,
+  count,
   countDistinct,
   eq,
   isNotNull,
@@ -73,14 +74,13 @@ export async function countAthletes(
   reader: Reader,
   searchText = '',
 ): Promise<Record<Ownership, number>> {
-  const all = await reader.db.$count(
-    athletes,
-    filterAthletes(reader, { searchText, ownership: 'all' }),
-  );
-  const owned = await reader.db.$count(
-    athletes,
-    filterAthletes(reader, { searchText, ownership: 'owned' }),
-  );
+  const [{ all, owned } = { all: 0, owned: 0 }] = await reader.db
+    .select({
+      all: count(),
+      owned: sql<number>`count(*) filter (where ${eq(athletes.ownerId, reader.assessorId)})`,
+    })
+    .from(athletes)
+    .where(filterAthletes(reader, { searchText, ownership: 'all' }));
   return { all, owned, shared: all - owned };
 }
 
