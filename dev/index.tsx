@@ -8,18 +8,18 @@ import { createBrowserServices } from '@/dev/browser/services';
 import { ControlPanel } from '@/dev/control-panel/control-panel';
 import { createSimulatedMat } from '@/dev/mat/simulated-mat';
 import { connectNetworkSwitch, networkSwitch } from '@/dev/network-switch';
+import { createProbe } from '@/dev/probe/probe';
 import { createDeviceServices, getServerUrl } from '@/lib/device/services';
 
 const isBrowser = Platform.OS === 'web';
 const simulatedMat = createSimulatedMat();
-const services = connectNetworkSwitch(
-  isBrowser
-    ? createBrowserServices(simulatedMat)
-    : createDeviceServices(getServerUrl(), simulatedMat),
-);
+const platformServices = isBrowser
+  ? createBrowserServices(simulatedMat)
+  : createDeviceServices(getServerUrl(), simulatedMat);
+const { probe, services } = createProbe(connectNetworkSwitch(platformServices), simulatedMat);
 
-// Playwright drives the mat through this global.
-Object.assign(globalThis, { simulatedMat });
+// Playwright drives the mat and takes measurements through these globals.
+Object.assign(globalThis, { simulatedMat, probe });
 
 const hasControls = !isBrowser || new URLSearchParams(location.search).get('controls') !== 'off';
 

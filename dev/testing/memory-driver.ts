@@ -2,10 +2,12 @@ import initSqlJs from 'sql.js';
 
 import type { SqlDriver, SqlValue } from '@/lib/database/driver';
 
+export type MemoryDriver = SqlDriver & { exportFile(): Uint8Array };
+
 /** Real SQLite in memory. `close` keeps the data, so that a test can reopen it like a file. */
-export async function createMemoryDriver(): Promise<SqlDriver> {
+export async function createMemoryDriver(file?: Uint8Array): Promise<MemoryDriver> {
   const { Database } = await initSqlJs();
-  const connection = new Database();
+  const connection = new Database(file);
 
   return {
     async execute(statements) {
@@ -22,5 +24,6 @@ export async function createMemoryDriver(): Promise<SqlDriver> {
       }
     },
     async close() {},
+    exportFile: () => connection.export(),
   };
 }

@@ -2,6 +2,7 @@ import { expect, type BrowserContext, type Page } from '@playwright/test';
 
 import type { Login } from '@/dev/backend';
 import { rememberSimulatedMat } from '@/dev/mat/remember-simulated-mat';
+import type { KeyValueStorage } from '@/lib/services';
 
 import type { AppServer } from './app-server';
 import { createMatDriver, type MatDriver } from './mat-driver';
@@ -50,12 +51,7 @@ export async function openDevice(
     openTab: (name) => getTab(name).click(),
 
     async connectMat() {
-      await rememberSimulatedMat({
-        getItem: (key) => page.evaluate((name) => localStorage.getItem(name), key),
-        setItem: (key, value) =>
-          page.evaluate((item) => localStorage.setItem(item.key, item.value), { key, value }),
-        removeItem: (key) => page.evaluate((name) => localStorage.removeItem(name), key),
-      });
+      await rememberSimulatedMat(createPageStorage(page));
       await page.reload();
     },
 
@@ -63,6 +59,16 @@ export async function openDevice(
       appServer.setOffline(isOffline);
       await page.evaluate(setNavigatorOffline, isOffline);
     },
+  };
+}
+
+/** The storage that the app in `page` uses for AsyncStorage. */
+export function createPageStorage(page: Page): KeyValueStorage {
+  return {
+    getItem: (key) => page.evaluate((name) => localStorage.getItem(name), key),
+    setItem: (key, value) =>
+      page.evaluate((item) => localStorage.setItem(item.key, item.value), { key, value }),
+    removeItem: (key) => page.evaluate((name) => localStorage.removeItem(name), key),
   };
 }
 

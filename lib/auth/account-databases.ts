@@ -9,7 +9,7 @@ export type AccountDatabases = {
   close(database: Database, options: { removesFile: boolean }): Promise<void>;
 };
 
-function getDatabaseFileName(assessorId: string): string {
+export function getDatabaseFileName(assessorId: string): string {
   return `saltus-${assessorId}.db`;
 }
 
