@@ -4,10 +4,16 @@ import { useRef, useState } from 'react';
 import { showToast } from '@/components/ui';
 import { useServices } from '@/context/services-context';
 import { useAction } from '@/hooks/use-action';
-import { endSession, type EndStatus } from '@/lib/database/recordings';
+import type { Transaction } from '@/lib/database/database';
+import type { EndStatus } from '@/lib/database/recordings';
 import type { Recorder } from '@/lib/recording/recorder';
-import { SESSION_ROUTES } from '@/lib/recording/session-routes';
-import type { Session } from '@/lib/records';
+
+type SessionExitOptions = {
+  /** Resolves to false when nothing was recorded, so that nothing is kept. */
+  endRecording(transaction: Transaction, status: EndStatus): Promise<boolean>;
+  /** Replaces the screen when the recording is completed. */
+  resultRoute: { name: string; params: object };
+};
 
 export type SessionExit = {
   end(status: EndStatus): void;
@@ -20,7 +26,10 @@ export type SessionExit = {
 };
 
 /** Every way out of a session screen. None of them drops a trial without a question. */
-export function useSessionExit(recorder: Recorder, session: Session): SessionExit {
+export function useSessionExit(
+  recorder: Recorder,
+  { endRecording, resultRoute }: SessionExitOptions,
+): SessionExit {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const [isAsking, setIsAsking] = useState(false);
@@ -39,15 +48,13 @@ export function useSessionExit(recorder: Recorder, session: Session): SessionExi
   function showResult() {
     haptics.play('success');
     allowRemoval();
-    navigation.dispatch(
-      StackActions.replace(SESSION_ROUTES[session.protocol].result, { sessionId: session.id }),
-    );
+    navigation.dispatch(StackActions.replace(resultRoute.name, resultRoute.params));
   }
 
   const ending = useAction(
     async (status: EndStatus) => ({
       status,
-      isKept: await recorder.finish((transaction) => endSession(transaction, session.id, status)),
+      isKept: await recorder.finish((transaction) => endRecording(transaction, status)),
     }),
     {
       errorMessage: 'The session wasn’t saved and is still open. Try again.',

@@ -1,10 +1,25 @@
+import { useFormatter } from '@/hooks/use-formatter';
 import { useRecorder } from '@/hooks/use-recorder';
-import type { Recording } from '@/lib/database/recordings';
+import { useSessionExit, type SessionExit } from '@/hooks/use-session-exit';
+import { endSession, type Recording } from '@/lib/database/recordings';
 import type { Recorder } from '@/lib/recording/recorder';
+import { SESSION_ROUTES } from '@/lib/recording/session-routes';
 
-/** The recorder of one Manual or Smart session, at the set where it was left. */
-export function useSessionRecorder(recording: Recording): Recorder {
-  const { session, currentSet, trials, personalBests } = recording;
+type SessionRecorder = { recorder: Recorder; exit: SessionExit; subtitle: string };
+
+/** Records one Manual or Smart session, from the set where it was left. */
+export function useSessionRecorder(recording: Recording): SessionRecorder {
+  const { session, athleteName, currentSet, trials, personalBests } = recording;
+  const mass = useFormatter().formatBodyMeasure(session.massKgAtTest);
   const target = { ...currentSet, session, isGuided: session.protocol === 'smart' };
-  return useRecorder({ target, trials, personalBests });
+  const recorder = useRecorder({ target, trials, personalBests });
+  const exit = useSessionExit(recorder, {
+    endRecording: (transaction, status) => endSession(transaction, session.id, status),
+    resultRoute: {
+      name: SESSION_ROUTES[session.protocol].result,
+      params: { sessionId: session.id },
+    },
+  });
+
+  return { recorder, exit, subtitle: `${athleteName} · ${mass} kg` };
 }

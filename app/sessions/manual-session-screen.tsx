@@ -6,7 +6,7 @@ import { ManualSessionBody } from '@/components/recording/manual-session-body';
 import { RecordingLoader } from '@/components/recording/recording-loader';
 import { SessionLayout } from '@/components/recording/session-layout';
 import { ActionButton } from '@/components/ui';
-import { useSessionExit } from '@/hooks/use-session-exit';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useSessionRecorder } from '@/hooks/use-session-recorder';
 import type { Recording } from '@/lib/database/recordings';
 
@@ -21,8 +21,9 @@ export function ManualSessionScreen({ route }: StackScreenProps<'ManualSession'>
 }
 
 function ManualSession({ recording }: { recording: Recording }) {
-  const recorder = useSessionRecorder(recording);
-  const exit = useSessionExit(recorder, recording.session);
+  const { recorder, exit, subtitle } = useSessionRecorder(recording);
+  // With their icons, the buttons would wrap the action bar onto two lines.
+  const isNarrow = useIsNarrow();
   const [sheetMode, setSheetMode] = useState<GestureSheetMode | null>(null);
   const editGesture = useCallback(() => setSheetMode('edit'), []);
 
@@ -30,7 +31,7 @@ function ManualSession({ recording }: { recording: Recording }) {
     <>
       <SessionLayout
         title={TITLE}
-        recording={recording}
+        subtitle={subtitle}
         recorder={recorder}
         exit={exit}
         isScrollable={false}
@@ -38,12 +39,12 @@ function ManualSession({ recording }: { recording: Recording }) {
           <>
             <ActionButton
               variant="outlined"
-              icon="add"
+              icon={isNarrow ? undefined : 'add'}
               label="New gesture"
               onPress={() => setSheetMode('new')}
             />
             <ActionButton
-              icon="checkmark"
+              icon={isNarrow ? undefined : 'checkmark'}
               label="End session"
               isBusy={exit.isEnding}
               onPress={() => exit.end('completed')}

@@ -8,7 +8,6 @@ import { SessionLayout } from '@/components/recording/session-layout';
 import { SmartSessionBody } from '@/components/recording/smart-session-body';
 import { ActionButton, ConfirmDialog, showToast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
-import { useSessionExit } from '@/hooks/use-session-exit';
 import { useSessionRecorder } from '@/hooks/use-session-recorder';
 import type { Recording } from '@/lib/database/recordings';
 import { SMART_GESTURES, SMART_STEP_TITLES, type SmartGesture } from '@/lib/gestures';
@@ -25,8 +24,7 @@ export function SmartSessionScreen({ route }: StackScreenProps<'SmartSession'>) 
 }
 
 function SmartSession({ recording }: { recording: Recording }) {
-  const recorder = useSessionRecorder(recording);
-  const exit = useSessionExit(recorder, recording.session);
+  const { recorder, exit, subtitle } = useSessionRecorder(recording);
   const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
   const stepIndex = useStore(recorder.store, ({ target }) => target.setIndex);
   const isStepComplete = useStore(recorder.store, ({ trials, target }) =>
@@ -87,7 +85,7 @@ function SmartSession({ recording }: { recording: Recording }) {
     <>
       <SessionLayout
         title={TITLE}
-        recording={recording}
+        subtitle={subtitle}
         recorder={recorder}
         exit={exit}
         actions={

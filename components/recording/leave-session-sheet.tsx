@@ -6,16 +6,30 @@ import type { SessionExit } from '@/hooks/use-session-exit';
 import { formatCount } from '@/lib/format/text';
 import type { Recorder } from '@/lib/recording/recorder';
 
-type LeaveSessionSheetProps = { recorder: Recorder; exit: SessionExit };
+/** The sheet's title and the description of each choice. */
+export type LeaveTexts = { title: string; finish: string; later: string; abandon: string };
 
-export function LeaveSessionSheet({ recorder, exit }: LeaveSessionSheetProps) {
-  const { trials, unsavedTrialIds, target } = useStore(recorder.store);
+const SESSION_TEXTS: LeaveTexts = {
+  title: 'Leave this session?',
+  finish: 'See the results of the jumps so far.',
+  later: 'Resume it from the athlete’s page.',
+  abandon: 'Kept in the history, not in trends.',
+};
+
+type LeaveSessionSheetProps = { recorder: Recorder; exit: SessionExit; texts?: LeaveTexts };
+
+export function LeaveSessionSheet({
+  recorder,
+  exit,
+  texts = SESSION_TEXTS,
+}: LeaveSessionSheetProps) {
+  const { trials, unsavedTrialIds } = useStore(recorder.store);
   const unsavedCount = unsavedTrialIds.length;
 
   return (
     <BottomSheet
       isVisible
-      title="Leave this session?"
+      title={texts.title}
       subtitle={`${formatCount(trials.length, 'jump')} recorded`}
       onClose={exit.stay}
       footer={<ActionButton variant="outlined" label="Keep recording" onPress={exit.stay} />}
@@ -24,11 +38,7 @@ export function LeaveSessionSheet({ recorder, exit }: LeaveSessionSheetProps) {
         icon="checkmark"
         tone="primary"
         title="Finish now"
-        description={
-          target.isGuided
-            ? 'Skip what is left and open the report.'
-            : 'End the session and open its result.'
-        }
+        description={texts.finish}
         onPress={() => exit.end('completed')}
       />
       <OptionPanel
@@ -38,7 +48,7 @@ export function LeaveSessionSheet({ recorder, exit }: LeaveSessionSheetProps) {
         description={
           unsavedCount > 0
             ? `You will lose ${formatCount(unsavedCount, 'jump')} that could not be saved.`
-            : 'Resume it from the athlete’s page.'
+            : texts.later
         }
         onPress={exit.leave}
       />
@@ -46,7 +56,7 @@ export function LeaveSessionSheet({ recorder, exit }: LeaveSessionSheetProps) {
         icon="close"
         tone="critical"
         title="Abandon"
-        description="Kept in the history, not in trends."
+        description={texts.abandon}
         onPress={() => exit.end('abandoned')}
       />
     </BottomSheet>

@@ -2,21 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { MatGate } from '@/components/mat/mat-gate';
-import { LeaveSessionSheet } from '@/components/recording/leave-session-sheet';
+import { LeaveSessionSheet, type LeaveTexts } from '@/components/recording/leave-session-sheet';
 import { RecordingControls } from '@/components/recording/recording-controls';
 import { ActionBar, ScreenLayout, StackHeader } from '@/components/ui';
 import { useIsMatBlocked } from '@/context/mat-context';
-import { useFormatter } from '@/hooks/use-formatter';
 import { useLayout } from '@/hooks/use-layout';
 import type { SessionExit } from '@/hooks/use-session-exit';
-import type { Recording } from '@/lib/database/recordings';
 import type { Recorder } from '@/lib/recording/recorder';
 
 type SessionLayoutProps = {
   title: string;
-  recording: Recording;
+  subtitle: string;
   recorder: Recorder;
   exit: SessionExit;
+  leaveTexts?: LeaveTexts;
   /** The buttons of the action bar. */
   actions: ReactNode;
   isScrollable?: boolean;
@@ -25,9 +24,10 @@ type SessionLayoutProps = {
 
 export function SessionLayout({
   title,
-  recording: { athleteName, session },
+  subtitle,
   recorder,
   exit,
+  leaveTexts,
   actions,
   isScrollable = true,
   children,
@@ -35,7 +35,6 @@ export function SessionLayout({
   const navigation = useNavigation();
   const isBlocked = useIsMatBlocked();
   const isSplit = useLayout() === 'split';
-  const mass = useFormatter().formatBodyMeasure(session.massKgAtTest);
 
   return (
     <>
@@ -45,7 +44,7 @@ export function SessionLayout({
         header={
           <StackHeader
             title={title}
-            subtitle={`${athleteName} · ${mass} kg`}
+            subtitle={subtitle}
             onBack={navigation.goBack}
             actions={!isBlocked && <RecordingControls recorder={recorder} />}
           />
@@ -54,7 +53,7 @@ export function SessionLayout({
       >
         <MatGate>{children}</MatGate>
       </ScreenLayout>
-      {exit.isAsking && <LeaveSessionSheet recorder={recorder} exit={exit} />}
+      {exit.isAsking && <LeaveSessionSheet recorder={recorder} exit={exit} texts={leaveTexts} />}
     </>
   );
 }

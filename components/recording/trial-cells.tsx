@@ -42,7 +42,8 @@ export function TrialCells({
             key={index}
             variant={variant}
             color={isHeader ? 'textTertiary' : 'textPrimary'}
-            align={value === MISSING_VALUE ? 'center' : 'right'}
+            // Close to the next column, a dash would read as a minus sign.
+            align={isNarrow && value === MISSING_VALUE ? 'center' : 'right'}
             numberOfLines={isHeader ? 2 : 1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -33,7 +33,7 @@ it('abandons the session after a confirmation', async () => {
   const { readSession } = await restartDuringSession();
 
   await pressButton('Abandon');
-  await pressButton('Abandon session');
+  await pressButton('Yes, abandon');
 
   await waitFor(() => expect(screen.queryByText('Unfinished Smart session')).toBeNull());
   expect((await readSession())?.session.status).toBe('abandoned');

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ActionButton, ButtonRow, ConfirmDialog, Notice } from '@/components/ui';
+import { UnfinishedNotice } from '@/components/recording/unfinished-notice';
 import { spacing } from '@/constants/theme';
-import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import {
   endSession,
@@ -14,8 +12,6 @@ import {
 import { formatRelativeDate, formatTime } from '@/lib/format/dates';
 import { capitalize, formatCount } from '@/lib/format/text';
 import { SESSION_ROUTES } from '@/lib/recording/session-routes';
-
-const END_ERROR_MESSAGE = 'The session wasn’t ended. Try again.';
 
 type UnfinishedSessionBannerProps = {
   /** Limits the banner to one athlete's sessions. */
@@ -40,60 +36,21 @@ export function UnfinishedSessionBanner({ athleteId, style }: UnfinishedSessionB
 
 function UnfinishedSessionNotice({ session, athleteName, trialCount }: UnfinishedSession) {
   const navigation = useNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const routes = SESSION_ROUTES[session.protocol];
   const params = { sessionId: session.id };
   const startTime = `${formatRelativeDate(session.startedAt)}, ${formatTime(session.startedAt)}`;
-  const hasTrials = trialCount > 0;
-
-  const finish = useDatabaseMutation(
-    (transaction) => endSession(transaction, session.id, 'completed'),
-    {
-      errorMessage: END_ERROR_MESSAGE,
-      onSuccess(isKept) {
-        if (isKept) navigation.navigate(routes.result, params);
-      },
-    },
-  );
-  const abandon = useDatabaseMutation(
-    (transaction) => endSession(transaction, session.id, 'abandoned'),
-    { errorMessage: END_ERROR_MESSAGE },
-  );
 
   return (
-    <Notice
-      tone="caution"
-      icon="time"
+    <UnfinishedNotice
       title={`Unfinished ${capitalize(session.protocol)} session`}
       message={`${athleteName} · ${formatCount(trialCount, 'jump')} saved · ${startTime}`}
-    >
-      <ButtonRow>
-        <ActionButton
-          isCompact
-          label="Resume"
-          onPress={() => navigation.navigate(routes.recording, params)}
-        />
-        {hasTrials && (
-          <ActionButton isCompact variant="outlined" label="Finish" onPress={finish.run} />
-        )}
-        <ActionButton
-          isCompact
-          variant="outlined"
-          label="Abandon"
-          onPress={hasTrials ? () => setIsConfirming(true) : abandon.run}
-        />
-      </ButtonRow>
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title="Abandon this session?"
-        message={`It stays in ${athleteName}’s history, but not in trends, and cannot be resumed.`}
-        confirmLabel="Abandon session"
-        isDestructive
-        isBusy={abandon.isRunning}
-        onConfirm={abandon.run}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </Notice>
+      hasTrials={trialCount > 0}
+      abandonTitle="Abandon this session?"
+      abandonMessage={`It stays in ${athleteName}’s history, but not in trends, and cannot be resumed.`}
+      endRecording={(transaction, status) => endSession(transaction, session.id, status)}
+      onResume={() => navigation.navigate(routes.recording, params)}
+      onFinished={() => navigation.navigate(routes.result, params)}
+    />
   );
 }
 

@@ -102,6 +102,7 @@ describe('a landing', () => {
     const nextTarget = await createTarget(database, false);
 
     athlete.jump({ flightMs: 400 });
+    athlete.stepOff();
     recorder.setTarget(nextTarget);
     athlete.jump({ flightMs: 500 });
 
@@ -205,6 +206,62 @@ describe('a guided set', () => {
       false,
       false,
     ]);
+  });
+});
+
+describe('a change of session while the athlete is on the mat', () => {
+  async function setUpChangeover() {
+    const context = await setUp({ isGuided: true });
+    const nextTarget = await createTarget(context.database, true);
+    context.athlete.jump({ flightMs: 500 });
+    context.recorder.setTarget(nextTarget);
+    return { ...context, readNextTrials: () => context.readTrials(nextTarget.session.id) };
+  }
+
+  it('holds a quick step off and on instead of recording it', async () => {
+    const { athlete, recorder, readNextTrials } = await setUpChangeover();
+
+    athlete.jump({ flightMs: 700 });
+
+    expect(await readNextTrials()).toEqual([]);
+    expect(recorder.store.getState().heldJump).toMatchObject({ flightMs: 700 });
+  });
+
+  it('holds it after switch bounce too', async () => {
+    const { athlete, readNextTrials } = await setUpChangeover();
+
+    athlete.jump({ flightMs: 5 });
+    athlete.jump({ flightMs: 700 });
+
+    expect(await readNextTrials()).toEqual([]);
+  });
+
+  it('records the held jump once when it is counted twice', async () => {
+    const { athlete, recorder, readNextTrials } = await setUpChangeover();
+    athlete.jump({ flightMs: 700 });
+
+    recorder.countHeldJump();
+    recorder.countHeldJump();
+
+    expect(await readNextTrials()).toMatchObject([{ flightMs: 700 }]);
+  });
+
+  it('records the jump after the held one', async () => {
+    const { athlete, readNextTrials } = await setUpChangeover();
+
+    athlete.jump({ flightMs: 700 });
+    athlete.jump({ flightMs: 450 });
+
+    expect(await readNextTrials()).toMatchObject([{ flightMs: 450 }]);
+  });
+
+  it('records the first jump after a slow step off and on', async () => {
+    const { athlete, readNextTrials } = await setUpChangeover();
+
+    athlete.stepOff();
+    athlete.jump({ flightMs: 450 });
+
+    expect(await readNextTrials()).toMatchObject([{ flightMs: 450 }]);
   });
 });
 

@@ -27,6 +27,11 @@ export type RecorderState = {
   personalBests: readonly PersonalBest[];
   /** The trials whose write failed. They stay in `trials`, and every later write retries them. */
   unsavedTrialIds: readonly string[];
+  /**
+   * The first jump after a change of session, when the previous athlete had not left the mat. It
+   * may be that athlete stepping off and the next one stepping on, so it is not recorded.
+   */
+  heldJump: Jump | null;
   isPaused: boolean;
 };
 
@@ -43,6 +48,7 @@ export type Recorder = {
   /** Stores `set` as the one where the target session resumes, then records into it. */
   moveToSet(set: TrialSet): Promise<void>;
   setPaused(isPaused: boolean): void;
+  countHeldJump(): void;
   setDiscarded(trialId: string, isDiscarded: boolean): Promise<void>;
   /** Changes the gesture of the target set and of the trials that it already has. */
   relabelSet(gestureLabel: GestureLabel): Promise<void>;
@@ -61,6 +67,7 @@ export function createRecorder({ database, createId, ...initial }: RecorderOptio
   const store = createStore<RecorderState>(() => ({
     ...initial,
     unsavedTrialIds: [],
+    heldJump: null,
     isPaused: false,
   }));
   const landingListeners = new Set<(landing: Landing) => void>();
@@ -68,15 +75,27 @@ export function createRecorder({ database, createId, ...initial }: RecorderOptio
   const runExclusive = createMutex();
   let detectorState = INITIAL_DETECTOR_STATE;
   let isFinished = false;
+  /** The session of the last recorded landing, until its athlete leaves the mat. */
+  let occupantSessionId: string | null = null;
 
   function handleSignal(signal: MatSignal): void {
     if (signal.type === 'reset' || store.getState().isPaused || isFinished) {
       detectorState = INITIAL_DETECTOR_STATE;
+      if (signal.type !== 'landing') occupantSessionId = null;
       return;
     }
     const { state, jump } = advanceDetector(detectorState, signal);
     detectorState = state;
-    if (jump) recordJump(jump);
+    if (state.contactStart?.cause === 'stepOn') occupantSessionId = null;
+    if (jump) handleJump(jump);
+  }
+
+  function handleJump(jump: Jump): void {
+    const isChangeover =
+      occupantSessionId !== null && occupantSessionId !== store.getState().target.session.id;
+    occupantSessionId = null;
+    if (!isChangeover) recordJump(jump);
+    else if (jump.isValid) store.setState({ heldJump: jump });
   }
 
   function recordJump(jump: Jump): void {
@@ -86,7 +105,8 @@ export function createRecorder({ database, createId, ...initial }: RecorderOptio
     const order = trials.filter(({ sessionId }) => sessionId === target.session.id).length;
     const trial = buildTrialFromJump(jump, target, { id: createId(), order });
     pendingTrialIds.add(trial.id);
-    store.setState({ trials: [...trials, trial] });
+    occupantSessionId = trial.sessionId;
+    store.setState({ trials: [...trials, trial], heldJump: null });
 
     runExclusive(writePendingTrials).then(
       () => emitLanding({ trial, isSaved: true }),
@@ -139,7 +159,7 @@ export function createRecorder({ database, createId, ...initial }: RecorderOptio
       if (target.session.id !== store.getState().target.session.id) {
         detectorState = INITIAL_DETECTOR_STATE;
       }
-      store.setState({ target });
+      store.setState({ target, heldJump: null });
     },
     async moveToSet(set) {
       const { target } = store.getState();
@@ -149,6 +169,10 @@ export function createRecorder({ database, createId, ...initial }: RecorderOptio
     setPaused(isPaused) {
       detectorState = INITIAL_DETECTOR_STATE;
       store.setState({ isPaused });
+    },
+    countHeldJump() {
+      const { heldJump } = store.getState();
+      if (heldJump) recordJump(heldJump);
     },
     setDiscarded: (trialId, discarded) =>
       runAfterSave(async () => {
