@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, IconTile, ListItem, Rail, type IconName } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { PendingUpload } from '@/lib/database/pending-uploads';
-import { describeUpload, REJECTION_MESSAGES } from '@/lib/sync/descriptions';
+import { describeUpload, explainRejection } from '@/lib/sync/descriptions';
 
 type PendingUploadRowProps = { upload: PendingUpload; onCancelShare(shareId: string): void };
 
@@ -34,7 +34,7 @@ export function PendingUploadRow({ upload, onCancelShare }: PendingUploadRowProp
         <>
           <View style={styles.rejection}>
             <AppText variant="small" color="critical">
-              Rejected. {REJECTION_MESSAGES[rejectionReason]}
+              Rejected. {explainRejection(rejectionReason, upload)}
             </AppText>
             {share?.changedAt === null && (
               <ActionButton

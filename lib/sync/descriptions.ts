@@ -7,7 +7,7 @@ import type { Session } from '@/lib/records';
 
 const MISMATCH_MESSAGE = 'It doesn’t match what the cloud holds. It stays on this device.';
 
-export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
+const REJECTION_MESSAGES: Record<RejectionReason, string> = {
   invalid: 'The cloud can’t accept one of its values. Check it and save it again.',
   unknown_parent: 'It uploads as soon as its athlete and session have been accepted.',
   self_share: 'You can’t share an athlete with yourself.',
@@ -28,11 +28,16 @@ export function describeUpload({ athlete, session, share, trialCount }: PendingU
   }
   if (session?.deleted) return `Deleted: ${describeSession(session)}`;
   if (session && trialCount > 0) {
-    return `${describeSession(session)} · ${formatCount(trialCount, 'jump')}`;
+    return `${describeSession(session)}\n${formatCount(trialCount, 'jump')}`;
   }
   if (session) return describeSession(session);
   if (athlete.deleted) return 'Deleted athlete';
   return athlete.changedAt === null ? 'New athlete' : 'Edited profile';
+}
+
+export function explainRejection(reason: RejectionReason, { share }: PendingUpload): string {
+  if (share && reason === 'invalid') return 'The cloud can’t use this address.';
+  return REJECTION_MESSAGES[reason];
 }
 
 export function getConflictAthleteName({ athlete, losingVersion }: ConflictDetail): string {
@@ -42,7 +47,7 @@ export function getConflictAthleteName({ athlete, losingVersion }: ConflictDetai
 /** Names the record within its athlete. */
 export function describeConflictRecord({ reason, session, losingVersion }: ConflictDetail): string {
   if (reason === 'deleted_elsewhere') return 'Deleted on another device';
-  if (!session) return 'Profile';
+  if (!session) return reason === 'delete_refused' ? 'Not deleted' : 'Profile';
   const trialPrefix = 'order' in losingVersion ? `Jump ${losingVersion.order + 1} · ` : '';
   return `${trialPrefix}${describeSession(session)}`;
 }
