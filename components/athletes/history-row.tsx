@@ -121,9 +121,10 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexBasis: 100,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'flex-end',
-    gap: 6,
+    columnGap: 6,
   },
-  resultName: { flex: 1, textAlign: 'right' },
+  resultName: { flexShrink: 1 },
 });

@@ -37,15 +37,21 @@ export function PointStepper({
         onPress={() => previous && onSelectSession(previous.sessionId)}
       />
       <Touchable aria-live="polite" onPress={() => onOpenSession(sessionId)} style={styles.result}>
-        <AppText variant={chart.series.length > 1 ? 'smallBold' : 'paragraphBold'} align="center">
-          {formatSessionValues(chart, sessionId, formatter)}
-        </AppText>
-        <AppText variant="footnote" color="textSecondary" align="center">
-          {`${formatDateTime(selected.startedAt)} · `}
+        <View style={styles.line}>
+          {formatSessionValues(chart, sessionId, formatter).map((value) => (
+            <AppText key={value} variant={chart.series.length > 1 ? 'smallBold' : 'paragraphBold'}>
+              {value}
+            </AppText>
+          ))}
+        </View>
+        <View style={styles.line}>
+          <AppText variant="footnote" color="textSecondary">
+            {formatDateTime(selected.startedAt)}
+          </AppText>
           <AppText variant="footnote" color="primary">
             Open session
           </AppText>
-        </AppText>
+        </View>
       </Touchable>
       <IconButton
         variant="outlined"
@@ -61,5 +67,6 @@ export function PointStepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.sm },
   result: { flex: 1, minHeight: size.touchTarget, justifyContent: 'center' },
 });

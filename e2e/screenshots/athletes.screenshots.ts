@@ -24,6 +24,14 @@ async function openAthlete(page: Page, name: string) {
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
+async function selectChartPoint(page: Page, title: string) {
+  const chart = page.getByRole('img', { name: `${title} chart` });
+  // A scroll cancels a touch, so hovering lets the scroll end before the click.
+  await chart.hover();
+  await chart.click();
+  await getButton(page, /Open session/).scrollIntoViewIfNeeded();
+}
+
 async function insertCmjHistory(
   transaction: Transaction,
   name: string,
@@ -90,8 +98,7 @@ test('an athlete', async ({ seededDevice: { page }, captureScreen }) => {
 
   await page.getByRole('checkbox', { name: 'Symmetry' }).click();
   await page.getByRole('checkbox', { name: 'Left and right leg' }).click();
-  await page.getByRole('img', { name: /^Left and right leg chart/ }).click();
-  await page.getByRole('img', { name: /^Symmetry chart/ }).scrollIntoViewIfNeeded();
+  await selectChartPoint(page, 'Left and right leg');
   await captureScreen('athlete-detail-more-charts');
 
   await page.mouse.wheel(0, 700);
@@ -126,7 +133,7 @@ for (const { name, heightsCm, intervalHours } of CHART_CASES) {
     await device.signIn(account);
 
     await openAthlete(page, 'Nora Vidal');
-    await page.getByRole('img', { name: /^CMJ height chart/ }).click();
+    await selectChartPoint(page, 'CMJ height');
     await captureScreen(`athlete-chart-${name}`);
   });
 }

@@ -74,17 +74,19 @@ export function listChartSessions({ series }: Chart): TrendPoint[] {
   );
 }
 
-/** "34.4 cm", or "Left 17.0 cm · Right 14.7 cm" for several series. */
-export function formatSessionValues(chart: Chart, sessionId: string, formatter: Formatter): string {
+/** ["34.4 cm"], or ["Left 17.0 cm", "Right 14.7 cm"] for several series. */
+export function formatSessionValues(
+  chart: Chart,
+  sessionId: string,
+  formatter: Formatter,
+): string[] {
   const { formatValueWithUnit } = getQuantityFormat(chart.quantity, formatter);
-  return chart.series
-    .flatMap(({ name, points }) => {
-      const point = points.find((candidate) => candidate.sessionId === sessionId);
-      if (!point) return [];
-      const value = formatValueWithUnit(point.value);
-      return chart.series.length > 1 ? `${name} ${value}` : value;
-    })
-    .join(' · ');
+  return chart.series.flatMap(({ name, points }) => {
+    const point = points.find((candidate) => candidate.sessionId === sessionId);
+    if (!point) return [];
+    const value = formatValueWithUnit(point.value);
+    return chart.series.length > 1 ? `${name} ${value}` : value;
+  });
 }
 
 /** The accessibility label: the latest value and its status. */
@@ -97,7 +99,7 @@ export function describeChart(chart: Chart, formatter: Formatter): string {
   return [
     `${name} chart`,
     formatCount(sessions.length, 'session'),
-    `latest ${formatSessionValues(chart, latest.sessionId, formatter)} on ${formatShortDate(latest.startedAt)}`,
+    `latest ${formatSessionValues(chart, latest.sessionId, formatter).join(' · ')} on ${formatShortDate(latest.startedAt)}`,
     getStatusLabel(chart.reference)?.toLowerCase(),
   ]
     .filter(Boolean)
