@@ -1,4 +1,5 @@
 import type { StackScreenProps } from '@/app/routes';
+import { SessionEmails } from '@/components/report-export/session-emails';
 import { ReportActionBar } from '@/components/results/report-action-bar';
 import { ReportContent } from '@/components/results/report-content';
 import {
@@ -63,6 +64,7 @@ export function SmartReportScreen({ navigation, route }: StackScreenProps<'Smart
         />
       }
     >
+      <SessionEmails sessionId={sessionId} hidesAccepted />
       {renderContent()}
     </ScreenLayout>
   );

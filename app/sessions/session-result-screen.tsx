@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { StackScreenProps } from '@/app/routes';
+import { ExportPdfButton } from '@/components/report-export/export-pdf-button';
 import { ProtocolBadge } from '@/components/results/protocol-badge';
 import { SessionContent } from '@/components/results/session-content';
 import { SessionDialog, type SessionDialogName } from '@/components/results/session-dialog';
@@ -28,6 +29,7 @@ export function SessionResultScreen({ navigation, route }: StackScreenProps<'Ses
   const isOwner = useIsOwner(detail?.session);
   const isSplit = useLayout() === 'split';
   const canOpenReport = detail ? hasReport(detail.session) : false;
+  const canExport = detail?.session.protocol === 'manual' && detail.trials.length > 0;
   useCloseWhenRemoved(detail === null, 'This session is no longer available.');
 
   function showMovedSession(newSessionId: string) {
@@ -41,7 +43,7 @@ export function SessionResultScreen({ navigation, route }: StackScreenProps<'Ses
     return <SessionContent detail={detail} onOpenDialog={setDialogName} />;
   }
 
-  const actionBar = (isOwner || canOpenReport) && (
+  const actionBar = (isOwner || canOpenReport || canExport) && (
     <ActionBar>
       {isOwner && (
         <ActionButton
@@ -51,6 +53,7 @@ export function SessionResultScreen({ navigation, route }: StackScreenProps<'Ses
           onPress={() => setDialogName('delete')}
         />
       )}
+      {canExport && <ExportPdfButton detail={detail} variant="outlined" />}
       {canOpenReport ? (
         <ActionButton
           icon="document-text-outline"

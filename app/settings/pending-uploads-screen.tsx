@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { StackScreenProps } from '@/app/routes';
+import { EmailList } from '@/components/report-export/email-list';
 import { PendingUploadRow } from '@/components/sync/pending-upload-row';
 import { SyncNowButton } from '@/components/sync/sync-now-button';
 import { SyncStatusRow } from '@/components/sync/sync-status-row';
@@ -20,6 +21,7 @@ import { spacing } from '@/constants/theme';
 import { useBackupSummary } from '@/hooks/use-backup-summary';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useUnsentEmails } from '@/hooks/use-unsent-emails';
 import { listPendingUploads } from '@/lib/database/pending-uploads';
 import { formatCount } from '@/lib/format/text';
 import { cancelRejectedShare } from '@/lib/sync/removals';
@@ -29,6 +31,7 @@ const ENTRIES_PER_PAGE = 1000;
 export function PendingUploadsScreen({ navigation }: StackScreenProps<'PendingUploads'>) {
   const [entryLimit, setEntryLimit] = useState(ENTRIES_PER_PAGE);
   const { data: summary } = useBackupSummary();
+  const { data: emails = [] } = useUnsentEmails();
   const query = useDatabaseQuery(
     ['pending-uploads', entryLimit],
     (reader) => listPendingUploads(reader, entryLimit),
@@ -39,7 +42,7 @@ export function PendingUploadsScreen({ navigation }: StackScreenProps<'PendingUp
   });
 
   const uploads = query.isSuccess ? query.data : [];
-  const hasUploads = uploads.length > 0;
+  const hasUploads = uploads.length + emails.length > 0;
   const entryCount = summary ? summary.waitingCount + summary.rejectedCount : 0;
 
   return (
@@ -82,11 +85,14 @@ export function PendingUploadsScreen({ navigation }: StackScreenProps<'PendingUp
             entryLimit < entryCount && setEntryLimit(entryLimit + ENTRIES_PER_PAGE)
           }
           ListHeaderComponent={
-            summary && (
-              <Panel isPadded={false} style={styles.status}>
-                <SyncStatusRow summary={summary} />
-              </Panel>
-            )
+            <View style={styles.header}>
+              {summary && (
+                <Panel isPadded={false}>
+                  <SyncStatusRow summary={summary} />
+                </Panel>
+              )}
+              <EmailList emails={emails} showsAthlete />
+            </View>
           }
           renderItem={({ item, index }) => (
             <PanelRow isFirst={index === 0} isLast={index === uploads.length - 1}>
@@ -101,5 +107,5 @@ export function PendingUploadsScreen({ navigation }: StackScreenProps<'PendingUp
 
 const styles = StyleSheet.create({
   list: { paddingBottom: spacing.lg },
-  status: { marginBottom: spacing.md },
+  header: { gap: spacing.md, marginBottom: spacing.md },
 });

@@ -1,8 +1,8 @@
 import { ReactiveTable } from '@/components/results/reactive-table';
 import { SeriesPanel } from '@/components/results/series-panel';
 import { Panel, SectionHeader } from '@/components/ui';
-import { splitIntoSets } from '@/lib/metrics/reactive';
 import type { TrialGroup } from '@/lib/metrics/trials';
+import { listReactiveSeries } from '@/lib/report/series-text';
 
 type ReactiveSectionProps = { group: TrialGroup };
 
@@ -20,12 +20,7 @@ export function ReactiveSection({ group }: ReactiveSectionProps) {
   }
   if (group.gesture !== 'RJ') return null;
 
-  const sets = splitIntoSets(group.trials);
-  return sets.map((trials, index) => (
-    <SeriesPanel
-      key={index}
-      title={sets.length > 1 ? `${group.name} · set ${index + 1}` : group.name}
-      trials={trials}
-    />
+  return listReactiveSeries(group).map(({ name, trials }) => (
+    <SeriesPanel key={name} title={name} trials={trials} />
   ));
 }

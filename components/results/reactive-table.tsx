@@ -3,12 +3,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { formatMeasureSummary } from '@/lib/format/measures';
 import { summarizeMeasure } from '@/lib/metrics/summary';
 import type { Trial } from '@/lib/records';
-
-const REACTIVE_MEASURES = [
-  { measure: 'contactMs', name: 'Contact, ms' },
-  { measure: 'q', name: 'Q index' },
-  { measure: 'rsi', name: 'RSI' },
-] as const;
+import { REACTIVE_MEASURES } from '@/lib/report/series-text';
 
 type ReactiveTableProps = { trials: readonly Trial[] };
 

@@ -15,7 +15,9 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useBackupSummary } from '@/hooks/use-backup-summary';
+import { useUnsentEmails } from '@/hooks/use-unsent-emails';
 import type { BackupSummary } from '@/lib/database/backup-summary';
+import { formatCount } from '@/lib/format/text';
 
 export function BackupSection() {
   const { data: summary, isPending, isError, refetch } = useBackupSummary();
@@ -50,21 +52,24 @@ export function BackupSection() {
 
 function PendingUploadsRow({ waitingCount, rejectedCount }: BackupSummary) {
   const navigation = useNavigation();
+  const emailCount = useUnsentEmails().data?.length ?? 0;
+  const isEmpty = waitingCount + rejectedCount + emailCount === 0;
 
   return (
     <ListItem
       title="Pending uploads"
-      subtitle={waitingCount + rejectedCount > 0 ? 'Safe on this device' : 'Nothing to upload'}
+      subtitle={isEmpty ? 'Nothing to upload' : 'Safe on this device'}
       leading={<Icon name="cloud-upload-outline" size={24} color="secondary" />}
       trailing={
         <View style={styles.badges}>
-          {(waitingCount > 0 || rejectedCount === 0) && (
+          {(waitingCount > 0 || isEmpty) && (
             <Badge
               label={`${waitingCount} waiting`}
               tone={waitingCount > 0 ? 'secondary' : 'neutral'}
             />
           )}
           {rejectedCount > 0 && <Badge label={`${rejectedCount} rejected`} tone="critical" />}
+          {emailCount > 0 && <Badge label={formatCount(emailCount, 'e-mail')} tone="secondary" />}
         </View>
       }
       hasChevron

@@ -10,7 +10,11 @@ const FORMAT_METHODS = {
   rsi: 'formatRatio',
 } as const satisfies Record<Measure, keyof Formatter>;
 
-function formatMeasure(measure: Measure, value: number | null, formatter: Formatter): string {
+export function formatMeasure(
+  measure: Measure,
+  value: number | null,
+  formatter: Formatter,
+): string {
   return formatter[FORMAT_METHODS[measure]](value);
 }
 

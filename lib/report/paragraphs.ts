@@ -9,10 +9,13 @@ import { roundPct } from '@/lib/metrics/rounding';
 /** Above this gain, a poorly executed SJ is a likelier cause than an exceptional CMJ. */
 const UNUSUAL_ELASTICITY_PCT = 20;
 
-export const METHOD_NOTE =
-  'Height is estimated from flight time, and a contact mat reads a few centimetres above a force ' +
-  'plate. The bands are not adjusted for age, sex or sport. This report supports professional ' +
-  'judgement and is not a diagnosis.';
+const HEIGHT_NOTE =
+  'Height is estimated from flight time, and a contact mat reads a few centimetres above a force plate.';
+const BANDS_NOTE = 'The bands are not adjusted for age, sex or sport.';
+const DISCLAIMER = 'This report supports professional judgement and is not a diagnosis.';
+
+export const METHOD_NOTE = `${HEIGHT_NOTE} ${BANDS_NOTE} ${DISCLAIMER}`;
+export const MANUAL_METHOD_NOTE = `${HEIGHT_NOTE} ${DISCLAIMER}`;
 
 type SymmetryValues = { valuePct: number; leftCm: number; rightCm: number };
 

@@ -26,7 +26,11 @@ function findSection(name: string, heights: HeightsByStep) {
 }
 
 function buildResults(heightsCm: number[]) {
-  return heightsCm.map((value) => ({ startedAt: EARLIER_DATE, value }));
+  return heightsCm.map((value, index) => ({
+    sessionId: String(index),
+    startedAt: EARLIER_DATE,
+    value,
+  }));
 }
 
 describe('paragraphs', () => {

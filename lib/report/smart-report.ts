@@ -1,3 +1,4 @@
+import type { TrendPoint } from '@/lib/charts/trend';
 import { createFormatter, type Formatter } from '@/lib/format/formatter';
 import { calculateIndicators, summarizeStepHeights } from '@/lib/metrics/indicators';
 import { compareWithNormalRange, type RangeComparison } from '@/lib/metrics/normal-range';
@@ -18,7 +19,7 @@ import { composeSummary } from '@/lib/report/summary';
 /** Only sessions before the reported one, so that an old report reads the same later. */
 export type ReportHistory = {
   /** Best CMJ per completed session, oldest first. */
-  earlierCmjResults: readonly { startedAt: string; value: number }[];
+  earlierCmjResults: readonly TrendPoint[];
   previousSmartSession: { startedAt: string; trials: readonly Trial[] } | null;
 };
 

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { OptionRow } from '@/components/report-export/option-row';
+import { ActionButton, AppText, BottomSheet } from '@/components/ui';
+import { useServices } from '@/context/services-context';
+import { useAction } from '@/hooks/use-action';
+import { useCreatePdf } from '@/hooks/use-create-pdf';
+import type { SessionDetail } from '@/lib/database/sessions';
+
+type ExportPdfButtonProps = { detail: SessionDetail; variant?: 'filled' | 'outlined' };
+
+/** Exports at once, unless the session has notes to ask about. */
+export function ExportPdfButton({ detail: { athlete, session }, variant }: ExportPdfButtonProps) {
+  const { files } = useServices();
+  const createPdf = useCreatePdf();
+  const [isAsking, setIsAsking] = useState(false);
+  const [includesNotes, setIncludesNotes] = useState(false);
+
+  function closeSheet() {
+    setIsAsking(false);
+    setIncludesNotes(false);
+  }
+
+  // The sheet closes last, because iOS cannot present the share sheet from a closing modal.
+  const pdfExport = useAction(
+    async () => files.shareFile(await createPdf({ sessionId: session.id, includesNotes })),
+    { errorMessage: 'The PDF wasn’t exported. Try again.', onSuccess: closeSheet },
+  );
+  const buttonProps = { icon: 'download-outline', label: 'Export PDF' } as const;
+
+  return (
+    <>
+      <ActionButton
+        {...buttonProps}
+        isBusy={pdfExport.isRunning && !isAsking}
+        onPress={session.notes ? () => setIsAsking(true) : pdfExport.run}
+        variant={variant}
+      />
+      <BottomSheet
+        isVisible={isAsking}
+        title="Export PDF"
+        subtitle={athlete.name}
+        onClose={closeSheet}
+        footer={
+          <ActionButton {...buttonProps} isBusy={pdfExport.isRunning} onPress={pdfExport.run} />
+        }
+      >
+        <OptionRow
+          title="Include session notes"
+          subtitle={session.notes ?? undefined}
+          isChecked={includesNotes}
+          onChange={setIncludesNotes}
+        />
+        <AppText variant="small" color="textSecondary">
+          The notes in the athlete’s profile are never included.
+        </AppText>
+      </BottomSheet>
+    </>
+  );
+}
