@@ -84,9 +84,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   seededDevice: async ({ backend, device }, use) => {
     // An earlier test of this worker may have seeded and changed these accounts.
-    await backend.query('DELETE FROM accounts WHERE email = ANY($1)', [
-      TEST_LOGINS.map(({ email }) => email),
-    ]);
+    await backend.query(
+      `WITH deleted AS (DELETE FROM accounts WHERE email = ANY($1) RETURNING id)
+       DELETE FROM records WHERE owner_id IN (SELECT id FROM deleted)`,
+      [TEST_LOGINS.map(({ email }) => email)],
+    );
     await seedAccounts(backend);
     await device.signIn(TEST_LOGINS[0]);
     await use(device);
