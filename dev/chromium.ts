@@ -12,7 +12,8 @@ const MACOS_PATHS = [
 
 /** Selects the installed Chromium, so that Playwright needs no browser download. */
 export function getChromiumLaunchOptions(): LaunchOptions {
-  const candidates = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const candidates = searchPath
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath =
