@@ -1,3 +1,64 @@
-export function TeamTestSummaryScreen() {
-  return null;
+import type { StackScreenProps } from '@/app/routes';
+import { RankingList } from '@/components/team/ranking-list';
+import { SummaryActions } from '@/components/team/summary-actions';
+import { SummaryEmails } from '@/components/team/summary-emails';
+import { SummaryStrip } from '@/components/team/summary-strip';
+import { ErrorView, LoadingRows, ScreenLayout, StackHeader } from '@/components/ui';
+import { useCloseWithToast } from '@/hooks/use-close-with-toast';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { getTeamTestSummary } from '@/lib/database/team-test-summary';
+import { formatRelativeDate } from '@/lib/format/dates';
+import { SESSION_ROUTES } from '@/lib/recording/session-routes';
+import { getKeyGesture, getProtocolName } from '@/lib/team/protocols';
+
+const TITLE = 'Team test summary';
+
+export function TeamTestSummaryScreen({ navigation, route }: StackScreenProps<'TeamTestSummary'>) {
+  const { teamTestId } = route.params;
+  const query = useDatabaseQuery(['teamTestSummary', teamTestId], (reader) =>
+    getTeamTestSummary(reader, teamTestId),
+  );
+  const summary = query.data;
+  useCloseWithToast(summary === null, 'caution', 'This team test is no longer on this device.');
+
+  if (!summary) {
+    return (
+      <ScreenLayout header={<StackHeader title={TITLE} onBack={navigation.goBack} />}>
+        {query.isError ? <ErrorView onRetry={() => void query.refetch()} /> : <LoadingRows />}
+      </ScreenLayout>
+    );
+  }
+
+  const { team, protocol, startedAt } = summary.test;
+  const isSmart = protocol === 'smart';
+  const resultRoute = SESSION_ROUTES[isSmart ? 'smart' : 'manual'].result;
+  const subtitle = [team, getProtocolName(protocol), formatRelativeDate(startedAt)];
+
+  return (
+    <ScreenLayout
+      isScrollable={false}
+      header={
+        <StackHeader
+          title={TITLE}
+          subtitle={subtitle.filter(Boolean).join(' · ')}
+          onBack={navigation.goBack}
+        />
+      }
+      actionBar={<SummaryActions summary={summary} onDone={navigation.goBack} />}
+    >
+      <RankingList
+        results={summary.results}
+        measure={getKeyGesture(protocol)}
+        header={
+          <>
+            <SummaryStrip summary={summary} />
+            {isSmart && <SummaryEmails summary={summary} />}
+          </>
+        }
+        getPressHandler={({ sessionId }) =>
+          sessionId === null ? undefined : () => navigation.navigate(resultRoute, { sessionId })
+        }
+      />
+    </ScreenLayout>
+  );
 }

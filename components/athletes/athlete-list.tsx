@@ -8,6 +8,7 @@ import { NoMatchView } from '@/components/athletes/no-match-view';
 import { OwnershipChips } from '@/components/athletes/ownership-chips';
 import { AccountBanner } from '@/components/auth/account-banner';
 import { UnfinishedSessionBanner } from '@/components/recording/unfinished-session-banner';
+import { UnfinishedTeamTestBanner } from '@/components/team/unfinished-team-test-banner';
 import {
   ErrorView,
   LoadingRows,
@@ -17,9 +18,8 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSetting } from '@/context/settings-context';
-import { useSyncNow } from '@/context/sync-context';
 import { useTheme } from '@/context/theme-context';
-import { useAction } from '@/hooks/use-action';
+import { useSyncRefresh } from '@/hooks/use-sync-refresh';
 import { useAthleteSummaries } from '@/hooks/use-athlete-list';
 import type { AthleteFilter, AthleteSummary } from '@/lib/database/athlete-list';
 
@@ -36,7 +36,7 @@ export function AthleteList({ isRosterEmpty, selectedAthleteId, onOpenAthlete }:
   const listRef = useRef<FlashListRef<AthleteSummary>>(null);
   const [filter, setFilter] = useState(NO_FILTER);
   const { rows, isError, loadNextPage, reload } = useAthleteSummaries(filter);
-  const sync = useAction(useSyncNow(), { errorMessage: 'The sync didn’t finish. Try again.' });
+  const refresh = useSyncRefresh();
   const heightUnit = useSetting('heightUnit');
   const { colors } = useTheme();
   const paddingBottom = useBottomInset() + spacing.lg;
@@ -83,6 +83,7 @@ export function AthleteList({ isRosterEmpty, selectedAthleteId, onOpenAthlete }:
         )}
         ListHeaderComponent={
           <View style={styles.header}>
+            <UnfinishedTeamTestBanner />
             <UnfinishedSessionBanner />
             <AccountBanner />
             {!isRosterEmpty && (
@@ -105,8 +106,8 @@ export function AthleteList({ isRosterEmpty, selectedAthleteId, onOpenAthlete }:
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={
           <RefreshControl
-            refreshing={sync.isRunning}
-            onRefresh={sync.run}
+            refreshing={refresh.isRefreshing}
+            onRefresh={refresh.onRefresh}
             tintColor={colors.primary}
           />
         }

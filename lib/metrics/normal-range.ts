@@ -5,7 +5,7 @@ import {
 } from '@/lib/metrics/statistics';
 
 export const MIN_BASELINE_RESULTS = 4;
-const MAX_BASELINE_RESULTS = 8;
+export const MAX_BASELINE_RESULTS = 8;
 const RANGE_STANDARD_DEVIATIONS = 2;
 const MIN_RANGE_FRACTION = 0.05;
 

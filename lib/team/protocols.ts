@@ -1,3 +1,5 @@
+import type { TeamTest } from '@/lib/database/schema/team-tests';
+import { formatCount } from '@/lib/format/text';
 import { GESTURE_NAMES, SMART_GESTURES, TRIALS_PER_STEP, type SmartGesture } from '@/lib/gestures';
 
 export const TEAM_PROTOCOLS = ['CMJ', 'SJ', 'ABK', 'smart'] as const;
@@ -24,4 +26,10 @@ export function getStepGesture(protocol: TeamProtocol, stepIndex: number): Smart
 /** The gesture by which the summary ranks the athletes. */
 export function getKeyGesture(protocol: TeamProtocol): SmartGesture {
   return protocol === 'smart' ? 'CMJ' : protocol;
+}
+
+/** "Volleyball · 6 athletes · CMJ × 3" */
+export function formatTeamTestSubtitle({ team, participants, protocol }: TeamTest): string {
+  const parts = [team, formatCount(participants.length, 'athlete'), getProtocolName(protocol)];
+  return parts.filter(Boolean).join(' · ');
 }

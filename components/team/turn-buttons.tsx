@@ -1,0 +1,42 @@
+import { ActionButton, ButtonRow } from '@/components/ui';
+import type { TeamTest } from '@/lib/database/schema/team-tests';
+import type { TurnChange } from '@/lib/team/turns';
+
+type TurnButtonsProps = {
+  test: TeamTest;
+  hasResult: boolean;
+  onChange: (change: TurnChange) => void;
+};
+
+/** The ways past an athlete who is not jumping. */
+export function TurnButtons({ test, hasResult, onChange }: TurnButtonsProps) {
+  const buttonProps = { isCompact: true, variant: 'outlined' } as const;
+
+  return (
+    <ButtonRow>
+      <ActionButton
+        {...buttonProps}
+        icon="person-remove-outline"
+        label="Absent"
+        onPress={() => onChange({ type: 'absent' })}
+      />
+      <ActionButton
+        {...buttonProps}
+        icon="time-outline"
+        label="Later"
+        isDisabled={test.queue.length < 2}
+        onPress={() => onChange({ type: 'later' })}
+      />
+      {test.protocol === 'smart' && (
+        <ActionButton
+          {...buttonProps}
+          icon="play-skip-forward-outline"
+          label="Skip"
+          aria-label="Skip this step for this athlete"
+          isDisabled={hasResult}
+          onPress={() => onChange({ type: 'next' })}
+        />
+      )}
+    </ButtonRow>
+  );
+}
