@@ -12,6 +12,7 @@ import { createNavigationTheme } from '@/app/navigation-theme';
 import { RecoveryView } from '@/app/recovery-boundary';
 import type { StackParams } from '@/app/routes';
 import { StackNavigator } from '@/app/stack-navigator';
+import { ReportEmailSender } from '@/components/report-export/report-email-sender';
 import { ToastHost } from '@/components/ui';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { MatProvider } from '@/context/mat-context';
@@ -69,6 +70,7 @@ function ThemedApp({ navigationRef }: Pick<RootProps, 'navigationRef'>) {
         <NavigationContainer ref={navigationRef} theme={navigationTheme}>
           <AccountGate>
             <SyncProvider>
+              <ReportEmailSender />
               <MatProvider>
                 <StackNavigator />
               </MatProvider>
