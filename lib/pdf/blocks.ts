@@ -43,8 +43,7 @@ export function renderTable({ heading, columns, rows, className }: Table): Html 
 /** Renders nothing without notes. */
 export function renderNotes(notes: string | null): HtmlValue {
   if (!notes) return null;
-  const paragraph = html`<p class="caption notes">${notes}</p>`;
-  return renderSection('Assessor’s notes', paragraph, { canBreak: true });
+  return html`<p class="notes"><b>Assessor’s notes.</b> ${notes}</p>`;
 }
 
 function renderRow({ heading, values, kind }: Row, columns: Column[]): Html {

@@ -1,7 +1,7 @@
 import { fontFamily, themes } from '@/constants/theme';
 
 export const A4_SIZE_PT = { width: 595, height: 842 };
-export const PAGE_MARGINS_PT = { top: 38, right: 42.5, bottom: 42, left: 42.5 };
+export const PAGE_MARGINS_PT = { top: 34, right: 42.5, bottom: 36, left: 42.5 };
 
 const { top, right, bottom, left } = PAGE_MARGINS_PT;
 

@@ -6,6 +6,7 @@ import type { Formatter } from '@/lib/format/formatter';
 import { attachUnits } from '@/lib/format/text';
 import { GESTURE_NAMES, SMART_GESTURES, TRIALS_PER_STEP } from '@/lib/gestures';
 import { NORMAL_RANGE_NOTE } from '@/lib/metrics/normal-range';
+import { roundPct } from '@/lib/metrics/rounding';
 import { isCountedTrial } from '@/lib/metrics/trials';
 import { renderNotes, renderSection, renderTable } from '@/lib/pdf/blocks';
 import { formatStatistics, listStatisticColumns } from '@/lib/pdf/height-statistics';
@@ -45,9 +46,12 @@ function renderLegs({ indicators: [symmetry] }: SmartReport, formatter: Formatte
 
 function renderArms({ armContribution: arms }: SmartReport, formatter: Formatter): Html {
   if (!arms.isAvailable) return html`<p class="caption">${arms.reason}</p>`;
-  const value = attachUnits(`${formatter.formatSignedIndicator(arms.valuePct)} %`);
+  const caption =
+    roundPct(arms.valuePct) > 0
+      ? `Best heights. The arm swing adds ${formatter.formatIndicator(arms.valuePct)} %.`
+      : arms.paragraph;
   return html`${renderHeightBars(arms.bars, formatter)}
-    <p><b>${value}.</b> ${attachUnits(arms.paragraph)} ${renderProvisionalNote(arms)}</p>`;
+    <p>${attachUnits(caption)} ${renderProvisionalNote(arms)}</p>`;
 }
 
 function renderResults(trials: readonly Trial[], formatter: Formatter): Html {

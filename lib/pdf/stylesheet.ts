@@ -28,7 +28,7 @@ p { color: ${colors.textSecondary}; }
 p b { color: ${colors.textPrimary}; }
 svg { display: block; overflow: visible; }
 section { margin-top: 15px; }
-h2 { padding-bottom: 4px; border-bottom: 1px solid ${colors.textSecondary}; letter-spacing: 0.4px; text-transform: uppercase; break-after: avoid; }
+h2 { font-size: 11px; padding-bottom: 4px; border-bottom: 1px solid ${colors.textSecondary}; letter-spacing: 0.4px; text-transform: uppercase; break-after: avoid; }
 .unbroken, tr, footer { break-inside: avoid; }
 .columns { display: flex; gap: 32px; }
 .columns > * { flex: 1; min-width: 0; }
@@ -51,7 +51,7 @@ h1.long { font-size: 17px; line-height: 21px; letter-spacing: -0.2px; }
 .indicator > :last-child { flex: 1; }
 .indicator h3 { font-size: 13px; line-height: 22px; }
 .indicator-value { font: 34px/38px ${SEMI_BOLD}; letter-spacing: -0.5px; white-space: nowrap; }
-.rating { display: flex; justify-content: space-between; align-items: flex-start; margin-bottom: 3px; }
+.rating { display: flex; justify-content: space-between; align-items: flex-start; margin-bottom: 5px; }
 .unit { margin-left: 3px; font: 12px ${REGULAR}; letter-spacing: 0; color: ${colors.textTertiary}; }
 .badge { display: flex; align-items: center; gap: 5px; height: 22px; padding: 0 9px 0 7px; border-radius: 11px; background: var(--tint); color: var(--text); font-family: ${SEMI_BOLD}; }
 .scale { position: relative; display: flex; gap: 3px; width: 330px; padding-top: 4px; }
@@ -62,7 +62,7 @@ h1.long { font-size: 17px; line-height: 21px; letter-spacing: -0.2px; }
 .marker { position: absolute; top: -2px; width: 8px; height: 19px; margin-left: -4px; border: 2px solid ${colors.panelSolid}; border-radius: 4px; background: ${colors.textPrimary}; }
 .marker-track { position: absolute; top: 0; left: 4px; right: 4px; }
 
-.bars { margin-top: 5px; }
+.bars { margin: 5px 0 2px; }
 .bar-row { display: flex; align-items: center; height: 21px; font-size: 12.5px; color: ${colors.textSecondary}; }
 .bar-label { width: 62px; }
 .bar-track { flex: 1; }
@@ -76,11 +76,11 @@ td.emphasized { font-family: ${MONO_SEMI_BOLD}; color: ${colors.textPrimary}; }
 th:first-child { width: 22%; text-align: left; }
 thead th { font-size: 10.5px; line-height: 13px; color: ${colors.textSecondary}; }
 thead { break-after: avoid; }
-th small { font: 10px ${REGULAR}; color: ${colors.textTertiary}; }
+th small { margin-left: 4px; font: 10px ${REGULAR}; color: ${colors.textTertiary}; }
 .compact tbody th, .compact td { padding: 1.5px 0; font-size: 11px; }
 .wide-headings th:first-child { width: 40%; }
-tr.statistic { background: ${tones.primary.tint}; break-before: avoid; }
-tr.statistic th, tr.statistic td { border-bottom: 0; }
+tr.statistic { break-before: avoid; }
+tr.statistic > * { color: ${colors.primary}; }
 tr.uncounted td { color: ${colors.textTertiary}; text-decoration: line-through; }
 tr.subheading { break-after: avoid; }
 tr.subheading th { padding-top: 7px; color: ${colors.primary}; }
@@ -91,6 +91,6 @@ tr.subheading th { padding-top: 7px; color: ${colors.primary}; }
 
 .chart { margin-top: 6px; font-size: 10.5px; fill: ${colors.textTertiary}; }
 .chart .value-tick { font-family: ${MONO}; }
-.notes { white-space: pre-wrap; }
+.notes { margin-top: 12px; white-space: pre-wrap; }
 footer { margin-top: 12px; padding-top: 6px; border-top: 1px solid ${colors.separator}; font-size: 9px; line-height: 12px; color: ${colors.textTertiary}; }
 `;

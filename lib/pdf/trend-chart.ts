@@ -14,7 +14,7 @@ import { html, type Html, type HtmlValue } from '@/lib/pdf/html';
 
 const { colors, tones } = themes.light;
 
-const SIZE = { width: 324, height: 104 };
+const SIZE = { width: 324, height: 122 };
 const AREA = { left: 30, top: 8, right: SIZE.width, bottom: SIZE.height - 20 };
 
 type HeightTrend = { points: readonly TrendPoint[]; range: NormalRange | null; now: Date };

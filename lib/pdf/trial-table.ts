@@ -12,7 +12,7 @@ const MAX_UNBROKEN_TRIAL_COUNT = 10;
 
 /** Every trial of one gesture, with its statistics. */
 export function renderTrialTable({ name, trials }: TrialGroup, formatter: Formatter): Html {
-  const columns: (Column & { measure: Measure })[] = [
+  const allColumns: (Column & { measure: Measure })[] = [
     { measure: 'heightCm', name: `Height, ${formatter.heightUnit}`, isEmphasized: true },
     { measure: 'flightMs', name: 'Flight, ms' },
     { measure: 'contactMs', name: 'Contact, ms' },
@@ -20,6 +20,9 @@ export function renderTrialTable({ name, trials }: TrialGroup, formatter: Format
     { measure: 'q', name: 'Q index' },
     { measure: 'rsi', name: 'RSI' },
   ];
+  const columns = allColumns.filter(({ measure }) =>
+    trials.some((trial) => getMeasureValue(trial, measure) !== null),
+  );
   const measures = columns.map((column) => column.measure);
   const rows = listTrialItems(trials).flatMap((item) => buildRows(item, measures, formatter));
 

@@ -1,0 +1,57 @@
+// The part of expo-file-system that the device adapters use, with its failures.
+
+/** The content of each file by URI. */
+export const fileContents = new Map<string, string>();
+
+const directoryUris = new Set(['file:///cache']);
+
+export const Paths = { cache: 'file:///cache' };
+
+export class Directory {
+  constructor(readonly uri: string) {}
+
+  create(): void {
+    if (directoryUris.has(this.uri)) throw new Error(`Directory exists: uri=${this.uri}`);
+    directoryUris.add(this.uri);
+  }
+}
+
+export class File {
+  readonly uri: string;
+
+  constructor(...parts: (string | Directory)[]) {
+    this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+  }
+
+  get exists(): boolean {
+    return fileContents.has(this.uri);
+  }
+
+  create({ overwrite = false } = {}): void {
+    if (this.exists && !overwrite) throw new Error(`File exists: uri=${this.uri}`);
+    if (!directoryUris.has(this.uri.replace(/\/[^/]*$/, ''))) {
+      throw new Error(`Parent directory does not exist: uri=${this.uri}`);
+    }
+    fileContents.set(this.uri, '');
+  }
+
+  write(text: string, { append = false } = {}): void {
+    fileContents.set(this.uri, append ? this.readText() + text : text);
+  }
+
+  async move(destination: File): Promise<void> {
+    destination.create();
+    destination.write(this.readText());
+    fileContents.delete(this.uri);
+  }
+
+  async base64(): Promise<string> {
+    return btoa(this.readText());
+  }
+
+  private readText(): string {
+    const text = fileContents.get(this.uri);
+    if (text === undefined) throw new Error(`File does not exist: uri=${this.uri}`);
+    return text;
+  }
+}

@@ -1,0 +1,60 @@
+import { shareAsync } from 'expo-sharing';
+
+import { fileContents } from '@/dev/testing/fake-file-system';
+import { files } from '@/lib/device/files';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => jest.requireActual('@/dev/testing/fake-file-system'));
+jest.mock('expo-asset', () => ({
+  Asset: {
+    fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///cache/a.ttf' }) }),
+  },
+}));
+
+const PDF = { uri: 'file:///cache/a.pdf', name: 'a.pdf', mimeType: 'application/pdf' };
+
+beforeEach(() => fileContents.clear());
+
+it('replaces an earlier text file with all chunks', async () => {
+  fileContents.set('file:///cache/a.csv', 'old');
+  async function* generateChunks() {
+    yield* ['1', '2'];
+  }
+
+  const { uri } = await files.writeTextFile('a.csv', 'text/csv', generateChunks());
+
+  expect(fileContents.get(uri)).toBe('12');
+});
+
+it('shares a file with its type and an anchor for the iPad', async () => {
+  await files.shareFile(PDF);
+
+  expect(shareAsync).toHaveBeenCalledWith(
+    PDF.uri,
+    expect.objectContaining({ mimeType: 'application/pdf', anchor: expect.any(Object) }),
+  );
+});
+
+it('appends a file to a form with its URI, name and type', async () => {
+  fileContents.set(PDF.uri, '%PDF-');
+  const form = new FormData();
+  const append = jest.spyOn(form, 'append').mockImplementation();
+
+  await files.appendToForm(form, 'file', PDF);
+
+  expect(append).toHaveBeenCalledWith('file', {
+    uri: PDF.uri,
+    name: 'a.pdf',
+    type: 'application/pdf',
+  });
+});
+
+it('refuses to append a missing file', async () => {
+  await expect(files.appendToForm(new FormData(), 'file', PDF)).rejects.toThrow('does not exist');
+});
+
+it('reads a bundled asset from its local copy', async () => {
+  fileContents.set('file:///cache/a.ttf', 'font');
+
+  expect(await files.readAssetBase64(1)).toBe(btoa('font'));
+});
