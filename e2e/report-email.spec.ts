@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import type { Backend } from '@/dev/backend';
 import { expect, test as base } from '@/e2e/support/fixtures';
 import { fillFields, getButton, getDialog } from '@/e2e/support/form-steps';
 import { countPdfPages, downloadPdf, extractPdfText } from '@/e2e/support/pdf';
@@ -39,6 +40,29 @@ async function queueEmail(page: Page, recipient: string): Promise<void> {
   await expect(getEmailState(page, 'Waiting to send')).toBeVisible();
 }
 
+/** Waits until the server has no further mail for `recipient`. */
+async function listDeliveredMail(backend: Backend, recipient: string) {
+  await expect
+    .poll(() => backend.query('SELECT id FROM outbox WHERE recipient = $1', [recipient]))
+    .toEqual([]);
+  return backend.mailbox.listMail(recipient);
+}
+
+/** The result receives the status of the dropped response. `page.route` would lose the upload. */
+async function dropFirstEmailResponse(page: Page): Promise<(number | undefined)[]> {
+  const droppedStatuses: (number | undefined)[] = [];
+  const session = await page.context().newCDPSession(page);
+  session.once('Fetch.requestPaused', async ({ requestId, responseStatusCode }) => {
+    droppedStatuses.push(responseStatusCode);
+    await session.send('Fetch.failRequest', { requestId, errorReason: 'ConnectionReset' });
+    await session.send('Fetch.disable');
+  });
+  await session.send('Fetch.enable', {
+    patterns: [{ urlPattern: '*/reports/*/email', requestStage: 'Response' }],
+  });
+  return droppedStatuses;
+}
+
 test('a report e-mailed offline arrives once, with its PDF', async ({
   device,
   page,
@@ -51,7 +75,7 @@ test('a report e-mailed offline arrives once, with its PDF', async ({
 
   await expect(getEmailState(page, 'Accepted for delivery')).toBeVisible();
   const mail = await backend.mailbox.waitForMail(recipient);
-  expect(await backend.mailbox.listMail(recipient)).toHaveLength(1);
+  expect(await listDeliveredMail(backend, recipient)).toHaveLength(1);
   expect(mail.attachments).toMatchObject([
     { filename: expect.stringMatching(/^Zoë Núñez \d{4}-\d\d-\d\d\.pdf$/) },
   ]);
@@ -91,8 +115,9 @@ test('a report accepted while SMTP is down arrives after a server restart', asyn
   await backend.startSmtp();
   await backend.startApi();
 
-  expect((await backend.mailbox.waitForMail(recipient)).attachments).toHaveLength(1);
-  expect(await backend.mailbox.listMail(recipient)).toHaveLength(1);
+  expect(await listDeliveredMail(backend, recipient)).toMatchObject([
+    { attachments: [{ contentType: 'application/pdf' }] },
+  ]);
 });
 
 test('a request whose response is lost sends one message', async ({
@@ -102,13 +127,13 @@ test('a request whose response is lost sends one message', async ({
   recipient,
 }) => {
   await queueEmail(page, recipient);
-  device.dropNextResponse(/^\/reports\//);
+  const droppedStatuses = await dropFirstEmailResponse(page);
 
   await device.setOffline(false);
 
   await expect(getEmailState(page, 'Accepted for delivery')).toBeVisible();
-  await backend.mailbox.waitForMail(recipient);
-  expect(await backend.mailbox.listMail(recipient)).toHaveLength(1);
+  expect(droppedStatuses).toEqual([202]);
+  expect(await listDeliveredMail(backend, recipient)).toHaveLength(1);
 });
 
 test('Export PDF works offline', async ({ page }) => {

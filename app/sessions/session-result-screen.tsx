@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { StackScreenProps } from '@/app/routes';
+import { ExportButton } from '@/components/export/export-button';
 import { ExportPdfButton } from '@/components/report-export/export-pdf-button';
 import { ProtocolBadge } from '@/components/results/protocol-badge';
 import { SessionContent } from '@/components/results/session-content';
@@ -90,7 +91,17 @@ export function SessionResultScreen({ navigation, route }: StackScreenProps<'Ses
               : undefined
           }
           onBack={navigation.goBack}
-          actions={detail && <ProtocolBadge protocol={detail.session.protocol} />}
+          actions={
+            detail && (
+              <>
+                <ProtocolBadge protocol={detail.session.protocol} />
+                <ExportButton
+                  scope={{ kind: 'session', sessionId }}
+                  subtitle={detail.athlete.name}
+                />
+              </>
+            )
+          }
         />
       }
     >

@@ -1,14 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { buildAthleteProfile, buildSession, buildTrial } from '@/dev/testing/builders';
+import { buildSession, buildTrial } from '@/dev/testing/builders';
 import { buildJump, buildSmartJumps } from '@/dev/testing/smart-trials';
-import { openSyncDevice } from '@/dev/testing/sync-device';
-import { createAthlete } from '@/lib/database/athletes';
-import { insertSessionCopy } from '@/lib/database/session-corrections';
 import { calculateQ } from '@/lib/metrics/measures';
 import type { Session, Trial } from '@/lib/records';
 
 import { test as base } from './fixtures';
+import { openLatestSession, uploadAthlete } from './session-steps';
 
 const LONG_NAME = 'María de los Ángeles Fernández-Villaverde y Rodríguez de la Fuente';
 
@@ -22,27 +20,12 @@ const test = base.extend<ResultFixtures>({
     await provide(async (name, fields, jumps) => {
       const session = buildSession({ endedAt: '2027-01-11T09:31:00.000Z', ...fields });
       const trials = jumps.map((jump, order) => buildTrial({ ...jump, order }));
-      const uploader = await openSyncDevice(backend, account);
-      await uploader.database.write(async (transaction) => {
-        const athlete = await createAthlete(transaction, buildAthleteProfile({ name }));
-        await insertSessionCopy(transaction, { session, trials }, athlete.id);
-      });
-      await uploader.sync();
+      await uploadAthlete(backend, account, { profile: { name }, sessions: [{ session, trials }] });
       await device.signIn(account);
       await openLatestSession(page, name);
     });
   },
 });
-
-async function openLatestSession(page: Page, athleteName: string): Promise<void> {
-  await page.getByRole('searchbox').fill(athleteName);
-  await page.getByRole('button', { name: athleteName }).first().click();
-  await page
-    .getByRole('button', { name: /^(Smart|Manual) session, / })
-    .first()
-    .click();
-  await page.getByText('Valid trials').waitFor();
-}
 
 function buildReactiveJump(
   heightCm: number,
