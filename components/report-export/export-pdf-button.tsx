@@ -38,7 +38,7 @@ export function ExportPdfButton({ detail: { athlete, session }, variant }: Expor
       />
       <BottomSheet
         isVisible={isAsking}
-        title="Export PDF"
+        title="PDF options"
         subtitle={athlete.name}
         onClose={closeSheet}
         footer={

@@ -63,7 +63,7 @@ describe('Export PDF', () => {
     await openReport({}, { notes: 'Stiff ankle' });
 
     await pressButton('Export PDF');
-    await pressDialogButton('Export PDF', 'Export PDF');
+    await pressDialogButton('PDF options', 'Export PDF');
 
     expect(await waitForSharedDocument()).not.toContain('Stiff ankle');
   });
@@ -73,7 +73,7 @@ describe('Export PDF', () => {
 
     await pressButton('Export PDF');
     fireEvent.press(await screen.findByRole('checkbox', { name: 'Include session notes' }));
-    await pressDialogButton('Export PDF', 'Export PDF');
+    await pressDialogButton('PDF options', 'Export PDF');
 
     expect(await waitForSharedDocument()).toContain('Stiff ankle');
   });

@@ -34,7 +34,7 @@ async function exportSample(page: Page, { profile, sessions }: PdfSample): Promi
 
   await getButton(page, 'Export PDF').click();
   await page.getByRole('checkbox', { name: 'Include session notes' }).click();
-  return (await downloadPdf(getButton(getDialog(page, 'Export PDF'), 'Export PDF'))).pdf;
+  return (await downloadPdf(getButton(getDialog(page, 'PDF options'), 'Export PDF'))).pdf;
 }
 
 for (const [name, sample] of Object.entries(PDF_SAMPLES)) {
