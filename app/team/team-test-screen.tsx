@@ -51,12 +51,13 @@ export function TeamTestScreen({ navigation, route }: StackScreenProps<'TeamTest
 function TeamTest({ turn: firstTurn, personalBests, earlierHeights }: TeamRecording) {
   const teamTestId = firstTurn.test.id;
   const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
+  const confirmFinish = () => setIsConfirmingFinish(true);
   const recorder = useRecorder({
     target: firstTurn.target,
     trials: firstTurn.trials,
     personalBests,
   });
-  const { turn, changeTurn } = useTeamTurn(recorder, firstTurn, () => setIsConfirmingFinish(true));
+  const { turn, changeTurn } = useTeamTurn(recorder, firstTurn, confirmFinish);
   const exit = useSessionExit(recorder, {
     endRecording: (transaction, status) => endTeamTest(transaction, teamTestId, status),
     resultRoute: { name: 'TeamTestSummary', params: { teamTestId } },
@@ -94,12 +95,13 @@ function TeamTest({ turn: firstTurn, personalBests, earlierHeights }: TeamRecord
           turn={turn}
           earlierHeights={earlierHeights}
           onChange={changeTurn}
+          onEnd={confirmFinish}
         />
       </SessionLayout>
       <ConfirmDialog
         isVisible={isConfirmingFinish}
         title="Finish the team test?"
-        message="No other athlete is waiting. The summary uses the jumps recorded so far."
+        message="The summary uses the jumps recorded so far. A finished test cannot be resumed."
         confirmLabel="Finish"
         onConfirm={finishTest}
         onCancel={() => setIsConfirmingFinish(false)}

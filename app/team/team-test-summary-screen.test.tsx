@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
+import { pressButton, pressDialogButton } from '@/dev/testing/account-steps';
 import { completeTurn, findCurrentAthlete, openTeamTest } from '@/dev/testing/team';
 import { listUnsentEmails } from '@/lib/database/report-emails';
 import type { TeamProtocol } from '@/lib/team/protocols';
 
-/** Alba and Bea jump once, and Cleo is absent. Bea has no address. The device is offline. */
+/** Offline. Alba and Bea jump, Cleo is absent, and Dina is not reached. Bea has no address. */
 async function openSummary(protocol: TeamProtocol) {
   const device = await openTeamTest(protocol, [
     { name: 'Cleo', email: 'cleo@example.com' },
@@ -18,8 +18,8 @@ async function openSummary(protocol: TeamProtocol) {
   await completeTurn(device, 'Alba', 'Next athlete', 30);
   await completeTurn(device, 'Bea', 'Next athlete', 34);
   await findCurrentAthlete('Dina');
-  await pressButton('Back');
-  await pressButton(/^Finish now/);
+  await pressButton('End test');
+  await pressDialogButton('Finish the team test?', 'Finish');
   await screen.findByText('Tested');
   return device;
 }
@@ -33,14 +33,14 @@ it('ranks the results and says why an athlete has none', async () => {
 });
 
 it.each([
-  ['CMJ', 'SessionResult'],
-  ['smart', 'SmartReport'],
-] as const)('opens a session of a %s test in %s', async (protocol, routeName) => {
-  const { navigation } = await openSummary(protocol);
+  ['CMJ', 'Session result'],
+  ['smart', 'Smart report'],
+] as const)('opens a session of a %s test in the %s', async (protocol, title) => {
+  await openSummary(protocol);
 
   await pressButton(/^Alba,/);
 
-  expect(navigation.getCurrentRoute()?.name).toBe(routeName);
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
 });
 
 it('offers no e-mail for a single gesture, which has no report', async () => {

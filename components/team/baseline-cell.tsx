@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BaselineChart } from '@/components/team/baseline-chart';
 import { AppText } from '@/components/ui';
-import { spacing, type ColorName } from '@/constants/theme';
+import type { ColorName } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLayout } from '@/hooks/use-layout';
 import { MISSING_VALUE } from '@/lib/format/formatter';
@@ -40,7 +40,7 @@ export function BaselineCell({ result, color = 'textSecondary' }: BaselineCellPr
   return (
     <View style={[styles.cell, { minWidth: width }]}>
       {hasChart && (
-        <View style={{ width: width - CHANGE_WIDTH - spacing.sm }}>
+        <View style={{ width: width - CHANGE_WIDTH }}>
           <BaselineChart comparison={comparison} />
         </View>
       )}

@@ -35,7 +35,7 @@ function getAxisOffset(changePct: number): DimensionValue {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    chart: { height: HEIGHT, justifyContent: 'center' },
+    chart: { height: HEIGHT, marginHorizontal: DOT_SIZE / 2, justifyContent: 'center' },
     axis: { height: size.edge, backgroundColor: colors.outline },
     range: {
       position: 'absolute',

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, ChoiceChip, Panel, Pictogram, SectionHeader } from '@/components/ui';
+import { AppText, Panel, Pictogram, SectionHeader, SegmentedControl } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { SMART_STEP_TITLES } from '@/lib/gestures';
 import {
@@ -11,6 +11,7 @@ import {
 } from '@/lib/team/protocols';
 
 const PICTOGRAM_WIDTH = 112;
+const OPTIONS = TEAM_PROTOCOLS.map((value) => ({ value, label: getProtocolName(value) }));
 
 type ProtocolPickerProps = { protocol: TeamProtocol; onChange: (protocol: TeamProtocol) => void };
 
@@ -20,16 +21,13 @@ export function ProtocolPicker({ protocol, onChange }: ProtocolPickerProps) {
   return (
     <>
       <SectionHeader title="Test" />
-      <View role="radiogroup" aria-label="Test" style={styles.chips}>
-        {TEAM_PROTOCOLS.map((option) => (
-          <ChoiceChip
-            key={option}
-            label={getProtocolName(option)}
-            isSelected={option === protocol}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        label="Test"
+        isProportional
+        options={OPTIONS}
+        value={protocol}
+        onChange={onChange}
+      />
       <Panel style={styles.description}>
         <View style={styles.pictogram}>
           <Pictogram gesture={getKeyGesture(protocol)} maxWidth={PICTOGRAM_WIDTH} />
@@ -50,7 +48,6 @@ export function ProtocolPicker({ protocol, onChange }: ProtocolPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   description: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   pictogram: { width: PICTOGRAM_WIDTH },
   texts: { flex: 1 },

@@ -37,6 +37,7 @@ export function RankingFilters({
       )}
       <SegmentedControl
         label="Measure"
+        isProportional
         options={MEASURE_OPTIONS}
         value={ranking.measure}
         onChange={(measure) => onChange({ measure })}

@@ -9,27 +9,29 @@ import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { getStepGesture } from '@/lib/team/protocols';
 import { listStandings } from '@/lib/team/standings';
-import { getTurnNumber } from '@/lib/team/turns';
+import { isSmartStepStart } from '@/lib/team/turns';
 
-export function TeamTestBody(props: TurnStageProps) {
+export function TeamTestBody({ onEnd, ...props }: TurnStageProps & { onEnd: () => void }) {
   const { recorder, turn, earlierHeights, onChange } = props;
   const { test } = turn;
   const isSplit = useLayout() === 'split';
   const [, ...others] = listStandings(turn, turn.trials, earlierHeights);
   const nextUp = others.find(({ status }) => status === 'waiting');
-  const isSmartStepStart = test.protocol === 'smart' && getTurnNumber(test) === 1;
 
   const queue = (
     <QueueList
       test={test}
-      standings={others}
+      standings={others.filter((standing) => standing !== nextUp)}
+      onEnd={onEnd}
       onSelect={(athleteId) => onChange({ type: 'selectAthlete', athleteId })}
       header={
         <>
           <RecordingStatus recorder={recorder} />
           {!isSplit && <TurnStage {...props} />}
           {nextUp && <NextUpPanel standing={nextUp} />}
-          {isSmartStepStart && <StepGuide gesture={getStepGesture('smart', test.stepIndex)} />}
+          {isSplit && isSmartStepStart(test) && (
+            <StepGuide gesture={getStepGesture('smart', test.stepIndex)} />
+          )}
         </>
       }
     />
@@ -38,9 +40,11 @@ export function TeamTestBody(props: TurnStageProps) {
 
   return (
     <View style={styles.panes}>
-      <ScrollView style={styles.stagePane} contentContainerStyle={styles.stage}>
-        <TurnStage {...props} />
-      </ScrollView>
+      <View style={styles.stagePane}>
+        <ScrollView contentContainerStyle={styles.stage}>
+          <TurnStage {...props} />
+        </ScrollView>
+      </View>
       <View style={styles.queuePane}>{queue}</View>
     </View>
   );

@@ -2,17 +2,19 @@ import { useStore } from 'zustand';
 
 import { GuidedTrials } from '@/components/recording/guided-trials';
 import { JumpReadout } from '@/components/recording/jump-readout';
+import { StepGuide } from '@/components/recording/step-guide';
 import { StepProgress } from '@/components/recording/step-progress';
 import { CurrentAthlete } from '@/components/team/current-athlete';
 import { HeldJumpNotice } from '@/components/team/held-jump-notice';
 import { TurnButtons } from '@/components/team/turn-buttons';
+import { useLayout } from '@/hooks/use-layout';
 import type { TeamTurn } from '@/lib/database/team-turns';
 import { GESTURE_NAMES, SMART_GESTURES } from '@/lib/gestures';
 import type { Recorder } from '@/lib/recording/recorder';
 import { getStepStates } from '@/lib/recording/smart-steps';
 import { getStepGesture } from '@/lib/team/protocols';
 import { listStandings, type EarlierHeights } from '@/lib/team/standings';
-import { countPresent, getTurnNumber, type TurnChange } from '@/lib/team/turns';
+import { countPresent, getTurnNumber, isSmartStepStart, type TurnChange } from '@/lib/team/turns';
 
 export type TurnStageProps = {
   recorder: Recorder;
@@ -24,6 +26,7 @@ export type TurnStageProps = {
 /** The current athlete and their jumps. It is the only part that renders on a landing. */
 export function TurnStage({ recorder, turn, earlierHeights, onChange }: TurnStageProps) {
   const trials = useStore(recorder.store, (state) => state.trials);
+  const isSplit = useLayout() === 'split';
   const { test, target } = turn;
   const [standing] = listStandings(turn, trials, earlierHeights);
   if (!standing) return null;
@@ -32,6 +35,9 @@ export function TurnStage({ recorder, turn, earlierHeights, onChange }: TurnStag
   const gesture = getStepGesture(test.protocol, test.stepIndex);
   const position = `Athlete ${getTurnNumber(test)} of ${countPresent(test)}`;
   const sessionTrials = trials.filter(({ sessionId }) => sessionId === target.session.id);
+  const hasResult = standing.bestHeightCm !== null;
+  // The split layout has the guide beside the readout.
+  const showsGuide = !isSplit && !hasResult && isSmartStepStart(test);
 
   return (
     <>
@@ -47,10 +53,10 @@ export function TurnStage({ recorder, turn, earlierHeights, onChange }: TurnStag
         standing={standing}
         overline={isSmart ? `${GESTURE_NAMES[gesture]} · ${position}` : position}
       />
-      <JumpReadout recorder={recorder} />
+      {showsGuide ? <StepGuide gesture={gesture} /> : <JumpReadout recorder={recorder} />}
       <GuidedTrials recorder={recorder} />
       <HeldJumpNotice recorder={recorder} />
-      <TurnButtons test={test} hasResult={standing.bestHeightCm !== null} onChange={onChange} />
+      <TurnButtons test={test} hasResult={hasResult} onChange={onChange} />
     </>
   );
 }

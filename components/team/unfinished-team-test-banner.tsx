@@ -16,11 +16,7 @@ export function UnfinishedTeamTestBanner() {
     <UnfinishedNotice
       key={test.id}
       title="Unfinished team test"
-      message={[
-        formatTeamTestSubtitle(test),
-        `${formatCount(trialCount, 'jump')} saved`,
-        formatRelativeDate(test.startedAt),
-      ].join(' · ')}
+      message={`${formatTeamTestSubtitle(test)}\n${formatCount(trialCount, 'jump')} saved · ${formatRelativeDate(test.startedAt)}`}
       hasTrials={trialCount > 0}
       abandonTitle="Abandon this team test?"
       abandonMessage="Its sessions stay in each athlete’s history, but not in trends, and it cannot be resumed."

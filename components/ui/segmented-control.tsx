@@ -13,6 +13,8 @@ type SegmentedControlProps<Value extends string> = {
   value: Value | null;
   /** Also called for a press on the selected segment. */
   onChange: (value: Value) => void;
+  /** Sizes each segment by its label, for labels that equal widths would break. */
+  isProportional?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -21,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isProportional = false,
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles(createStyles);
@@ -41,7 +44,11 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isProportional ? styles.proportional : styles.equal,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="smallBold"
@@ -68,7 +75,6 @@ const createStyles = ({ colors, tones }: Theme) =>
     },
     // The negative margin draws the selected segment's edge over the track's edge.
     segment: {
-      flex: 1,
       minHeight: size.touchTarget,
       justifyContent: 'center',
       margin: -size.edge,
@@ -77,5 +83,7 @@ const createStyles = ({ colors, tones }: Theme) =>
       borderWidth: size.edge,
       borderColor: colors.transparent,
     },
+    equal: { flex: 1 },
+    proportional: { flexGrow: 1, flexShrink: 1, minWidth: size.touchTarget },
     selected: { borderColor: colors.primary, backgroundColor: tones.primary.tint },
   });

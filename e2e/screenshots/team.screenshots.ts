@@ -1,4 +1,4 @@
-import { getButton, waitForRecording } from '@/e2e/support/recording-steps';
+import { addAthlete, getButton, waitForRecording } from '@/e2e/support/recording-steps';
 import { completeTurn, jumpAs, startTeamTest } from '@/e2e/support/team-steps';
 
 import { expect, test } from './fixtures';
@@ -8,6 +8,23 @@ test('Team tab without athletes', async ({ device, account, page, captureScreen 
   await device.openTab('Team');
   await expect(page.getByText('Rank your squad')).toBeVisible();
   await captureScreen('team-empty');
+});
+
+test('Team tab without results', async ({ device, account, page, captureScreen }) => {
+  await device.signIn(account);
+  await addAthlete(page, 'Maria Fernanda Wolfeschlegelsteinhausen-Bergerdorff de la Cruz');
+  await device.connectMat();
+  await device.openTab('Team');
+  await expect(page.getByText('No CMJ ranking yet')).toBeVisible();
+  await captureScreen('team-no-results');
+
+  await startTeamTest(page, 'Smart');
+  await device.mat.jump({ heightCm: 30 });
+  await captureScreen('team-test-long-name');
+  await getButton(page, 'End test').click();
+  await captureScreen('team-test-end');
+  await getButton(page, 'Finish').click();
+  await captureScreen('team-test-summary-no-address');
 });
 
 test.describe('with a squad', () => {
@@ -22,6 +39,7 @@ test.describe('with a squad', () => {
     await captureScreen('team');
     await page.getByRole('radio', { name: 'RSI' }).click();
     await captureScreen('team-rsi');
+    await page.getByRole('radio', { name: 'CMJ', exact: true }).click();
 
     await getButton(page, 'Start team test').click();
     await captureScreen('team-test-setup');

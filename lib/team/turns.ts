@@ -51,6 +51,11 @@ export function getTurnNumber(test: TeamTest): number {
   return countPresent(test) - test.queue.length + 1;
 }
 
+/** True during the first turn of a Smart step, when the squad needs its instructions. */
+export function isSmartStepStart(test: TeamTest): boolean {
+  return test.protocol === 'smart' && getTurnNumber(test) === 1;
+}
+
 export function updateParticipant(
   test: TeamTest,
   athleteId: string,
