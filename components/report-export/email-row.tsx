@@ -44,7 +44,7 @@ export function EmailRow({ email, showsAthlete }: EmailRowProps) {
     <>
       <ListItem
         title={showsAthlete ? email.athleteName : email.recipient}
-        subtitle={showsAthlete ? `${email.recipient}\n${state}` : state}
+        subtitle={showsAthlete ? `E-mail to ${email.recipient}\n${state}` : state}
         leading={<Icon {...STATUS_ICONS[email.status]} size={24} />}
         trailing={email.status === 'waiting' && <ActionButton variant="text" {...cancelProps} />}
       />

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressDialogButton } from '@/dev/testing/account-steps';
-import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { createTestDevice, renderApp, TEST_LOGIN, type TestDevice } from '@/dev/testing/render-app';
 import { buildSmartJumps, FULL_SESSION_HEIGHTS } from '@/dev/testing/smart-trials';
 import { storeAthlete, storeSession } from '@/dev/testing/test-database';
 import { getAthlete } from '@/lib/database/athletes';
@@ -173,6 +173,19 @@ describe('E-mail', () => {
     await submitEmail();
 
     expect(await findSheetText('Waiting to send until you verify your own address')).toBeVisible();
+  });
+
+  it('sends a waiting request once the sender is verified', async () => {
+    device = await createTestDevice({ isVerified: false });
+    await openReport();
+    await submitEmail();
+    await findSheetText(/^Waiting to send/);
+
+    await pressDialogButton(SHEET_TITLE, 'Verify');
+    await fillField('Code', device.server.getCode(TEST_LOGIN.email));
+    await pressButton('Verify');
+
+    await waitFor(() => expect(device.server.reportMails).toHaveLength(1));
   });
 
   it('cancels a waiting request', async () => {

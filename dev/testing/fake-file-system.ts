@@ -1,13 +1,11 @@
 // The part of expo-file-system that the device adapters use, with its failures.
 
 /** The content of each file by URI. */
-export const fileContents = new Map<string, string>();
+const fileContents = new Map<string, string>();
 
 const directoryUris = new Set(['file:///cache']);
 
-export const Paths = { cache: 'file:///cache' };
-
-export class Directory {
+class Directory {
   constructor(readonly uri: string) {}
 
   create(): void {
@@ -16,7 +14,7 @@ export class Directory {
   }
 }
 
-export class File {
+class File {
   readonly uri: string;
 
   constructor(...parts: (string | Directory)[]) {
@@ -55,3 +53,5 @@ export class File {
     return text;
   }
 }
+
+export const fakeFileSystem = { Directory, File, Paths: { cache: 'file:///cache' }, fileContents };

@@ -1,16 +1,20 @@
 import { shareAsync } from 'expo-sharing';
 
-import { fileContents } from '@/dev/testing/fake-file-system';
+import { fakeFileSystem } from '@/dev/testing/fake-file-system';
 import { files } from '@/lib/device/files';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => jest.requireActual('@/dev/testing/fake-file-system'));
+jest.mock(
+  'expo-file-system',
+  () => jest.requireActual('@/dev/testing/fake-file-system').fakeFileSystem,
+);
 jest.mock('expo-asset', () => ({
   Asset: {
     fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///cache/a.ttf' }) }),
   },
 }));
 
+const { fileContents } = fakeFileSystem;
 const PDF = { uri: 'file:///cache/a.pdf', name: 'a.pdf', mimeType: 'application/pdf' };
 
 beforeEach(() => fileContents.clear());

@@ -2,13 +2,17 @@ import { printToFileAsync } from 'expo-print';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
-import { fileContents } from '@/dev/testing/fake-file-system';
+import { fakeFileSystem } from '@/dev/testing/fake-file-system';
 import { pdfRenderer } from '@/lib/device/pdf-renderer';
 import { PAGE_MARGINS_PT, PAGE_RULE } from '@/lib/pdf/page';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-file-system', () => jest.requireActual('@/dev/testing/fake-file-system'));
+jest.mock(
+  'expo-file-system',
+  () => jest.requireActual('@/dev/testing/fake-file-system').fakeFileSystem,
+);
 
+const { fileContents } = fakeFileSystem;
 const DOCUMENT = `<style>${PAGE_RULE}</style>`;
 const A4_SIZE = { width: 595, height: 842 };
 

@@ -1,5 +1,6 @@
 import type { Formatter } from '@/lib/format/formatter';
 import { formatMeasure, formatMeasureSummary } from '@/lib/format/measures';
+import { splitIntoSets } from '@/lib/metrics/reactive';
 import { getMeasureValue, summarizeMeasure, type Measure } from '@/lib/metrics/summary';
 import { isCountedTrial, type TrialGroup } from '@/lib/metrics/trials';
 import { renderSection, renderTable, type Column, type Row } from '@/lib/pdf/blocks';
@@ -9,6 +10,8 @@ import { listTrialItems, type TrialListItem } from '@/lib/report/trial-list-item
 
 /** A longer table that moved to the next page whole would leave too large a gap. */
 const MAX_UNBROKEN_TRIAL_COUNT = 10;
+
+const ALL_SETS_ROW: Row = { kind: 'subheading', heading: 'All sets', values: [] };
 
 /** Every trial of one gesture, with its statistics. */
 export function renderTrialTable({ name, trials }: TrialGroup, formatter: Formatter): Html {
@@ -51,7 +54,9 @@ function buildRows(item: TrialListItem, measures: Measure[], formatter: Formatte
       const summaries = measures.map((measure) =>
         formatMeasureSummary(measure, summarizeMeasure(item.trials, measure), formatter),
       );
+      const hasSets = splitIntoSets(item.trials).length > 1;
       return [
+        ...(hasSets ? [ALL_SETS_ROW] : []),
         { kind: 'statistic', heading: 'Mean', values: summaries.map(([mean]) => mean) },
         { kind: 'statistic', heading: 'Best', values: summaries.map(([, best]) => best) },
         { kind: 'statistic', heading: 'CV %', values: summaries.map(([, , cvPct]) => cvPct) },
