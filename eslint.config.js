@@ -97,6 +97,7 @@ const colorLiteralSyntax = {
 module.exports = defineConfig([
   globalIgnores([
     '**/{.expo,android,dist,ios}/',
+    'benchmarks/sync-peer/',
     'output/',
     'server/',
     'lib/api/schema.d.ts',

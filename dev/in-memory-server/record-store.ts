@@ -90,7 +90,8 @@ export function createRecordStore(accounts: AccountStore) {
     listRecords,
     applyChange,
     pushChanges(owner: Assessor, request: ApiSchemas['PushRequest']): ApiSchemas['PushResponse'] {
-      return { epoch, results: request.changes.map((change) => applyChange(owner, change)) };
+      const results = request.changes.map((change) => applyChange(owner, change));
+      return { epoch, nextSince: null, results };
     },
     pullChanges(assessorId: string, since = ''): ApiSchemas['PullResponse'] {
       return {

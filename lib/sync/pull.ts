@@ -16,7 +16,7 @@ import { getSessionId, storeServerChanges } from '@/lib/sync/server-changes';
 import type { ServerChange, SyncTarget } from '@/lib/sync/types';
 
 // A landing waits for the transaction that applies one page.
-const PAGE_SIZE = 1000;
+export const PAGE_SIZE = 1000;
 
 /**
  * Applies pages until the last one, and resolves to true if it got there. It stops early when

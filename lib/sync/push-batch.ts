@@ -20,7 +20,7 @@ export type PushBatch = {
 
 /** Reads the oldest waiting changes that fit in one request. */
 export async function readPushBatch(reader: Reader, afterPosition: number): Promise<PushBatch> {
-  const { deviceId, epoch, lastSequence } = await getSyncState(reader);
+  const { deviceId, epoch, cursor, lastSequence } = await getSyncState(reader);
   const entries = await listWaitingEntries(reader, MAX_CHANGE_COUNT, afterPosition);
   const recordsByType = new Map<string, Map<string, StoredRecord<RecordType>>>();
   for (const type of RECORD_TYPES) {
@@ -34,7 +34,7 @@ export async function readPushBatch(reader: Reader, afterPosition: number): Prom
     ),
   );
   return {
-    request: { deviceId, epoch, changes },
+    request: { deviceId, epoch, since: cursor, changes },
     entries: entries.slice(0, changes.length),
     lastSequence,
   };

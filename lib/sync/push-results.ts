@@ -2,7 +2,7 @@ import type { PushResponse } from '@/lib/api/sync';
 import type { Transaction } from '@/lib/database/database';
 import { setTrialVersions } from '@/lib/database/stored-records';
 import { updateSyncState } from '@/lib/database/sync-state';
-import { clearEntries } from '@/lib/database/upload-queue';
+import { clearEntries, hasWaitingEntry } from '@/lib/database/upload-queue';
 import type { PushBatch } from '@/lib/sync/push-batch';
 import { removeRecords } from '@/lib/sync/removals';
 import { storeServerChanges } from '@/lib/sync/server-changes';
@@ -11,7 +11,7 @@ import type { PushedChange, Removal, ServerChange } from '@/lib/sync/types';
 export async function applyResults(
   transaction: Transaction,
   batch: PushBatch,
-  { epoch, results }: PushResponse,
+  { epoch, nextSince, results }: PushResponse,
 ): Promise<void> {
   const outcomes = batch.entries.map((entry, index) => {
     const result = results[index];
@@ -53,7 +53,12 @@ export async function applyResults(
     await setTrialVersions(transaction, trialIds, changedAt);
   }
   await storeServerChanges(transaction, serverChanges);
-  await updateSyncState(transaction, { epoch });
+  await updateSyncState(transaction, {
+    epoch,
+    ...(nextSince && { cursor: nextSince }),
+    ...(nextSince &&
+      !(await hasWaitingEntry(transaction)) && { lastSyncedAt: transaction.timestamp }),
+  });
 }
 
 /** A trial or a report is only ever deleted together with its session. */

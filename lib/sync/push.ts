@@ -14,11 +14,12 @@ type AnsweredBatch = { batch: PushBatch; response: PushResponse };
 /**
  * Sends the queue once from start to end, or until the server refuses a batch. One request is in
  * flight at a time; meanwhile the previous answer is stored and the next batch is read.
+ * Resolves to true when the last answer showed that there is nothing to pull.
  */
 export async function pushQueue(
   { database, api, signal }: SyncTarget,
   onAcknowledged: (changeCount: number) => void,
-): Promise<void> {
+): Promise<boolean> {
   async function storeAnswer(answered?: AnsweredBatch) {
     if (!answered) return;
     const { batch, response } = answered;
@@ -34,11 +35,12 @@ export async function pushQueue(
   let nextBatch = await readBatchAfter();
   while (nextBatch.entries.length > 0) {
     const batch = nextBatch;
-    // The batch was read before the previous answer, which can hold the first epoch.
+    // The batch was read before the previous answer, which can hold the epoch and a cursor.
     const epoch = answered?.response.epoch ?? batch.request.epoch;
+    const since = answered?.response.nextSince ?? batch.request.since;
     try {
       const [response, followingBatch] = await awaitBoth(
-        api.push({ ...batch.request, epoch }, signal),
+        api.push({ ...batch.request, epoch, since }, signal),
         storeAnswer(answered).then(() => readBatchAfter(batch)),
       );
       answered = { batch, response };
@@ -46,10 +48,12 @@ export async function pushQueue(
     } catch (error) {
       const body = error instanceof ApiError ? error.body : null;
       if (!body?.epoch && !body?.rejections?.length) throw error;
-      return database.write((transaction) => applyRefusal(transaction, batch, body), 'sync');
+      await database.write((transaction) => applyRefusal(transaction, batch, body), 'sync');
+      return false;
     }
   }
   await storeAnswer(answered);
+  return Boolean(answered?.response.nextSince);
 }
 
 /** The server applied none of the batch. */

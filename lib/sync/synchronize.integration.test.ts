@@ -2,7 +2,7 @@ import { subHours } from 'date-fns';
 
 import { createAccount, createVerifiedAccount, waitUntil } from '@/dev/backend';
 import { openSyncedPair, setUpBackend, syncInOrder } from '@/dev/testing/sync-backend';
-import { openSyncDevice } from '@/dev/testing/sync-device';
+import { openSyncDevice, type SyncDevice } from '@/dev/testing/sync-device';
 import {
   addAthlete,
   addSession,
@@ -20,6 +20,7 @@ import { dismissConflict } from '@/lib/database/conflicts';
 import { correctBodyMass, updateSessionNotes } from '@/lib/database/session-corrections';
 import { deleteSession } from '@/lib/database/sessions';
 import { createShare, revokeShare } from '@/lib/database/shares';
+import { getSyncState } from '@/lib/database/sync-state';
 import { createSyncEngine } from '@/lib/sync/engine';
 import { openLiveUpdates } from '@/lib/sync/live-updates';
 import { restoreConflict } from '@/lib/sync/restore-conflict';
@@ -30,6 +31,12 @@ const getBackend = setUpBackend();
 const NO_RECORDS = { athlete: [], session: [], trial: [], report: [], share: [] };
 const NOTHING_PENDING = { waitingCount: 0, rejectedCount: 0, conflictCount: 0 };
 const INVALID_MASS_KG = 5;
+
+/** Makes the next sync of every other device pull after its push. */
+async function pushUnrelatedChange(device: SyncDevice) {
+  await addAthlete(device);
+  await device.sync();
+}
 
 describe('backup', () => {
   it('delivers team, e-mail, reactive gestures and sets to a second device', async () => {
@@ -65,6 +72,41 @@ describe('backup', () => {
     const records = await readRecords(tablet);
     expect(records.trial).toHaveLength(2203);
     expect(records).toEqual(await readRecords(phone));
+  });
+
+  it('does not download the batches that it uploaded', async () => {
+    const { phone, athlete } = await openSyncedPair(getBackend());
+    await addSession(phone, athlete, Array(1100).fill({}));
+    const pull = jest.fn(phone.api.pull);
+
+    await phone.sync({ pull });
+    await phone.sync({ pull });
+
+    expect(pull).toHaveBeenCalledTimes(1);
+    await expect(pull.mock.results[0]?.value).resolves.toMatchObject({ changes: [] });
+  });
+
+  it('downloads what another device wrote between two of its batches', async () => {
+    const { phone, tablet, athlete } = await openSyncedPair(getBackend());
+    await addSession(phone, athlete, Array(1100).fill({}));
+    const push = jest.fn(phone.api.push).mockImplementationOnce(async (request) => {
+      const response = await phone.api.push(request);
+      await pushUnrelatedChange(tablet);
+      return response;
+    });
+
+    await phone.sync({ push });
+
+    expect((await readRecords(phone)).athlete).toHaveLength(2);
+  });
+
+  it('records the time of a sync that needed no pull', async () => {
+    const phone = await openSyncDevice(getBackend(), await createAccount(getBackend()));
+    await addAthlete(phone);
+
+    await phone.sync({ pull: failRequest });
+
+    expect((await phone.database.read(getSyncState)).lastSyncedAt).not.toBeNull();
   });
 
   it('repeats a push whose response was lost without a conflict', async () => {
@@ -216,7 +258,8 @@ describe('rejections', () => {
   });
 
   it('does not replace a rejected edit with the version that it started from', async () => {
-    const { phone, athlete } = await openSyncedPair(getBackend());
+    const { phone, tablet, athlete } = await openSyncedPair(getBackend());
+    await pushUnrelatedChange(tablet);
     await editAthlete(phone, athlete, { notes: 'Acknowledged, but not pulled' });
     await expect(phone.sync({ pull: failRequest })).rejects.toThrow('lost');
     await editAthlete(phone, athlete, { massKg: INVALID_MASS_KG });
@@ -311,7 +354,8 @@ describe('deletes', () => {
   });
 
   it('keeps an athlete deleted when a pull delivers the earlier version', async () => {
-    const { phone } = await openSyncedPair(getBackend());
+    const { phone, tablet } = await openSyncedPair(getBackend());
+    await pushUnrelatedChange(tablet);
     const athlete = await addAthlete(phone);
     const pull = jest.fn(phone.api.pull).mockImplementationOnce(async (query) => {
       const page = await phone.api.pull(query);

@@ -10,7 +10,7 @@ export type SyncProgress = {
 };
 
 /**
- * Runs until nothing waits to be sent and the last page is applied, and rejects at the first
+ * Runs until nothing waits to be sent and nothing is left to pull, and rejects at the first
  * failure. A page is pulled only when the queue is empty, so a new jump overtakes a long download.
  * Calls for one database must not overlap.
  */
@@ -24,9 +24,11 @@ export async function synchronize(
     onProgress?.({ direction, recordCount: recordCounts[direction] });
   };
 
-  do {
+  let isUpToDate = false;
+  while (!isUpToDate) {
     while (await target.database.read(hasWaitingEntry)) {
-      await pushQueue(target, createCounter('upload'));
+      isUpToDate = await pushQueue(target, createCounter('upload'));
     }
-  } while (!(await pullPages(target, createCounter('download'))));
+    isUpToDate ||= await pullPages(target, createCounter('download'));
+  }
 }

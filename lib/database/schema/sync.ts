@@ -13,11 +13,11 @@ export type KeptSession = { session: Session; trials: Trial[] };
 export const syncState = sqliteTable('sync_state', {
   deviceId: text().primaryKey(),
   lastSequence: integer().notNull(),
-  /** The `nextSince` of the last applied pull page. */
+  /** The `nextSince` of the last applied pull page or push answer. */
   cursor: text(),
   /** Changes when the server is restored from a backup; null until the first response. */
   epoch: text(),
-  /** Device time of the last pull that reached its final page. */
+  /** Device time of the last sync that left nothing to pull. */
   lastSyncedAt: text(),
 });
 

@@ -4,18 +4,29 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from saltus.auth.models import Account
-from saltus.auth.tokens import InvalidTokenError, authenticate_access_token
+from saltus.auth.tokens import (
+    InvalidTokenError,
+    TokenClaims,
+    authenticate_access_token,
+    decode_access_token,
+)
 from saltus.rate_limits import get_rate_limiters
 
-bearer_scheme = HTTPBearer(auto_error=False)
+Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-def get_current_account(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> Account:
+def get_access_token(credentials: Credentials) -> str:
     if credentials is None:
         raise InvalidTokenError
-    return authenticate_access_token(credentials.credentials)
+    return credentials.credentials
+
+
+def get_current_account(credentials: Credentials) -> Account:
+    return authenticate_access_token(get_access_token(credentials))
+
+
+async def get_token_claims(credentials: Credentials) -> TokenClaims:
+    return decode_access_token(get_access_token(credentials))
 
 
 async def limit_client(request: Request) -> None:
@@ -23,4 +34,6 @@ async def limit_client(request: Request) -> None:
 
 
 CurrentAccount = Annotated[Account, Depends(get_current_account)]
+# For an endpoint that calls `get_token_account` in its own transaction.
+AccessTokenClaims = Annotated[TokenClaims, Depends(get_token_claims)]
 ClientRateLimit = Depends(limit_client)

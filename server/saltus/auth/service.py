@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from saltus.auth.codes import InvalidCodeError, redeem_code, send_code
 from saltus.auth.models import Account
 from saltus.auth.passwords import hash_password, verify_password
-from saltus.auth.tokens import get_token_account, revoke_all_tokens
+from saltus.auth.tokens import TokenClaims, get_token_account, revoke_all_tokens
 from saltus.errors import ConflictError, ForbiddenError, UnauthorizedError
 from saltus.live.notifications import notify_accounts
 from saltus.mail.models import OutboxMail
@@ -62,7 +62,7 @@ def reset_password(db: Session, email: str, code: str, password: str) -> None:
 
 def verify_address(db: Session, current_account: Account, code: str) -> Account:
     advance_clock(db)
-    account = get_token_account(db, current_account.id, current_account.token_version)
+    account = get_token_account(db, TokenClaims(current_account.id, current_account.token_version))
     redeem_code(db, account, "verification", code)
     mark_verified(db, account)
     return account

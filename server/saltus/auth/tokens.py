@@ -1,6 +1,7 @@
 import hashlib
 import secrets
 from datetime import UTC, datetime, timedelta
+from typing import NamedTuple
 
 import jwt
 from sqlalchemy import delete, func, update
@@ -20,6 +21,13 @@ class InvalidTokenError(UnauthorizedError):
         super().__init__("invalid_token", "The token is missing, invalid, expired or revoked.")
 
 
+class TokenClaims(NamedTuple):
+    """Whom a token was issued to. Only `get_token_account` knows whether it is still valid."""
+
+    account_id: str
+    token_version: int
+
+
 def create_access_token(account: Account) -> str:
     settings = get_settings()
     expires_at = datetime.now(UTC) + timedelta(seconds=settings.access_token_lifetime_seconds)
@@ -27,12 +35,7 @@ def create_access_token(account: Account) -> str:
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
 
 
-def authenticate_access_token(access_token: str) -> Account:
-    """Return the detached account.
-
-    The lookup has its own session: a request that held a connection while it waited for a thread
-    could deadlock with the threads that wait for a connection.
-    """
+def decode_access_token(access_token: str) -> TokenClaims:
     try:
         claims = jwt.decode(
             access_token,
@@ -42,13 +45,23 @@ def authenticate_access_token(access_token: str) -> Account:
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
+    return TokenClaims(claims["sub"], claims["ver"])
+
+
+def authenticate_access_token(access_token: str) -> Account:
+    """Return the detached account.
+
+    The lookup has its own session: a request that held a connection while it waited for a thread
+    could deadlock with the threads that wait for a connection.
+    """
+    claims = decode_access_token(access_token)
     with open_session() as db, db.begin():
-        return get_token_account(db, claims["sub"], claims["ver"])
+        return get_token_account(db, claims)
 
 
-def get_token_account(db: Session, account_id: str, token_version: int) -> Account:
-    account = db.get(Account, account_id)
-    if account is None or account.token_version != token_version:
+def get_token_account(db: Session, claims: TokenClaims) -> Account:
+    account = db.get(Account, claims.account_id)
+    if account is None or account.token_version != claims.token_version:
         raise InvalidTokenError
     return account
 
@@ -88,7 +101,7 @@ def authenticate_refresh_token(db: Session, refresh_token: str) -> Account:
     )
     if token is None:
         raise InvalidTokenError
-    return get_token_account(db, token.account_id, token.token_version)
+    return get_token_account(db, TokenClaims(token.account_id, token.token_version))
 
 
 def revoke_refresh_token(db: Session, refresh_token: str) -> None:

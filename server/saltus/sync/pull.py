@@ -86,6 +86,19 @@ SELECT_PAGE = text(f"""
     FROM totals, sync_clock
 """)
 
+SELECT_LAST_CHANGED_AT = text("""
+    SELECT greatest(
+        (SELECT max(changed_at) FROM records WHERE owner_id = :account_id),
+        (SELECT max(changed_at) FROM grants WHERE colleague_id = :account_id)
+    )
+""")
+
+
+def has_changes_since(db: Session, account_id: str, since: datetime | None) -> bool:
+    """Return false only if a pull from `since` would be empty."""
+    last_changed_at = db.scalar(SELECT_LAST_CHANGED_AT, {"account_id": account_id})
+    return last_changed_at is not None and last_changed_at > (since or MIN_TIMESTAMP)
+
 
 def pull_page(db: Session, account_id: str, since: datetime | None, limit: int) -> str:
     """Return the JSON of a `PullResponse`."""

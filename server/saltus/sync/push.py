@@ -1,33 +1,36 @@
 from sqlalchemy.orm import Session
 
 from saltus.auth.models import Account
-from saltus.auth.tokens import get_token_account
+from saltus.auth.tokens import TokenClaims, get_token_account
 from saltus.errors import ConflictError
 from saltus.live.notifications import notify_accounts
+from saltus.schemas import format_timestamp
 from saltus.shares.grants import mark_grants_changed
 from saltus.shares.service import save_share
 from saltus.sync.changes import PushedChange, collect_record_ids, has_tombstone, normalize_changes
 from saltus.sync.clock import advance_clock
 from saltus.sync.deletes import erase_subtrees, select_allowed_deletes
 from saltus.sync.merge import ChangeResult, Merge, build_result
+from saltus.sync.pull import has_changes_since
 from saltus.sync.records import ShareInput
 from saltus.sync.rejections import check_changes
 from saltus.sync.schemas import PushRequest
 from saltus.sync.storage import RecordKey, delete_records, insert_records, load_records
 
 
-def push_changes(db: Session, account: Account, request: PushRequest) -> dict[str, object]:
+def push_changes(db: Session, claims: TokenClaims, request: PushRequest) -> dict[str, object]:
     """Apply all of the changes or none, and return the content of a `PushResponse`."""
     changes = normalize_changes(request)
     record_ids = collect_record_ids(changes)
 
     changed_at, epoch = advance_clock(db)
     # The account can have been deleted while the request waited for the lock.
-    get_token_account(db, account.id, account.token_version)
+    account = get_token_account(db, claims)
     if request.epoch not in (None, epoch):
         raise ConflictError("epoch_mismatch", "The server was restored from a backup.", epoch)
     stored = load_records(db, record_ids)
     check_changes(changes, stored, account)
+    was_up_to_date = not has_changes_since(db, account.id, request.since)
 
     # Deletes go first, so that no result holds a record that the same request erases.
     merge = Merge(stored, account, request.device_id, changed_at)
@@ -40,7 +43,18 @@ def push_changes(db: Session, account: Account, request: PushRequest) -> dict[st
     for change in changes:
         if change.type == "share":
             results[change.key] = apply_share(db, merge, account, change)
-    return {"epoch": epoch, "results": [results[change.key] for change in changes]}
+
+    is_up_to_date = was_up_to_date and all(is_plain_write(result) for result in results.values())
+    return {
+        "epoch": epoch,
+        "nextSince": format_timestamp(changed_at) if is_up_to_date else None,
+        "results": [results[change.key] for change in changes],
+    }
+
+
+def is_plain_write(result: ChangeResult) -> bool:
+    """Return whether the result holds all that the change wrote. Deletes and shares write more."""
+    return result["status"] == "applied" and bool(result["record"]) and result["type"] != "share"
 
 
 def apply_deletes(

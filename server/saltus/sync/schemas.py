@@ -65,6 +65,7 @@ Change = AthleteChange | SessionChange | TrialChange | ReportChange | ShareChang
 class PushRequest(ApiModel):
     device_id: Id
     epoch: Id | None = Field(description="Null until the device has received an epoch.")
+    since: Timestamp | None = Field(None, description="The pull cursor.")
     changes: list[Annotated[Change, Field(discriminator="type")]] = Field(
         max_length=MAX_PUSH_CHANGES
     )
@@ -113,6 +114,9 @@ Result = AthleteResult | SessionResult | TrialResult | ReportResult | ShareResul
 
 class PushResponse(ApiModel):
     epoch: Id
+    next_since: Timestamp | None = Field(
+        description="The new pull cursor, if a pull from `since` would return only these results."
+    )
     results: list[Annotated[Result, Field(discriminator="type")]] = Field(
         description="One for each change, in the order of the request."
     )

@@ -1,6 +1,6 @@
 import pytest
 
-from saltus.auth.tokens import InvalidTokenError, authenticate_access_token
+from saltus.auth.tokens import InvalidTokenError, decode_access_token
 from saltus.database import open_session
 from saltus.sync.push import push_changes
 from saltus.sync.schemas import PushRequest
@@ -50,9 +50,9 @@ def test_share_with_a_deleted_account_is_pending_again(owner, colleague, share):
 
 
 def test_push_that_was_authenticated_before_the_deletion_is_refused(owner):
-    account = authenticate_access_token(owner.credentials["accessToken"])
+    claims = decode_access_token(owner.credentials["accessToken"])
     changes = [owner.build_change("athlete", build_athlete())]
     owner.delete_account()
 
     with open_session() as db, pytest.raises(InvalidTokenError):
-        push_changes(db, account, PushRequest(device_id=owner.id, epoch=None, changes=changes))
+        push_changes(db, claims, PushRequest(device_id=owner.id, epoch=None, changes=changes))

@@ -47,6 +47,11 @@ class Device:
         PushResponse.model_validate_json(response.content, extra="forbid")
         return response.json()["results"]
 
+    def push_with_cursor(self, *changes):
+        """Return the `nextSince` of the response."""
+        body = {"deviceId": self.id, "epoch": None, "since": self.cursor, "changes": changes}
+        return self.request("POST", "/sync/push", json=body).json()["nextSince"]
+
     def push_record(self, record_type, record):
         return self.push(self.build_change(record_type, record))[0]
 

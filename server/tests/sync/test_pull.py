@@ -1,6 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 
-from saltus.auth.tokens import authenticate_access_token
+from saltus.auth.tokens import decode_access_token
 from saltus.database import open_session
 from saltus.sync.push import push_changes
 from saltus.sync.schemas import PushRequest
@@ -67,13 +67,13 @@ def test_athletes_shared_in_one_push_arrive_on_separate_pages(owner, colleague):
 
 
 def test_pull_does_not_skip_a_transaction_that_commits_late(owner, tablet, database):
-    account = authenticate_access_token(owner.credentials["accessToken"])
+    claims = decode_access_token(owner.credentials["accessToken"])
     slow_athlete, fast_athlete = build_athlete(), build_athlete()
     changes = [owner.build_change("athlete", slow_athlete)]
     slow_request = PushRequest(device_id=owner.id, epoch=None, changes=changes)
 
     with ThreadPoolExecutor() as executor, open_session() as slow_session:
-        push_changes(slow_session, account, slow_request)
+        push_changes(slow_session, claims, slow_request)
         fast_push = executor.submit(owner.push_record, "athlete", fast_athlete)
         wait_until(lambda: fast_push.done() or database.has_blocked_query())
         page_before_commit = tablet.pull()
