@@ -4,6 +4,7 @@ import type { Database } from '@/lib/database/database';
 import { getReport, regenerateReport } from '@/lib/database/reports';
 import { correctBodyMass, correctTrial, moveSession } from '@/lib/database/session-corrections';
 import { getSessionDetail } from '@/lib/database/sessions';
+import { listSessionTrials } from '@/lib/database/trials';
 import type { Athlete, Session } from '@/lib/records';
 
 let database: Database;
@@ -30,6 +31,15 @@ it('regenerates the report when a trial is discarded', async () => {
 
   const report = await database.read((reader) => getReport(reader, session.id));
   expect(report?.indicators.elasticityPct).toBeCloseTo(10);
+});
+
+it('stores the energy of a corrected body mass, for the backup', async () => {
+  const session = await storeSession(database, athlete, { trials: [{ flightMs: 400 }] });
+
+  await database.write((transaction) => correctBodyMass(transaction, session.id, 35));
+
+  const [trial] = await database.read((reader) => listSessionTrials(reader, session.id));
+  expect(trial?.energyJ).toBeCloseTo(67.4, 1);
 });
 
 it('recomputes energy when the body mass is corrected', async () => {

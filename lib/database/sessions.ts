@@ -5,6 +5,7 @@ import type { Reader, Transaction } from '@/lib/database/database';
 import { insertRecord, updateRecord } from '@/lib/database/record-writes';
 import { sessions } from '@/lib/database/schema/records';
 import { listSessionTrials } from '@/lib/database/trials';
+import { calculateEnergyJ } from '@/lib/metrics/measures';
 import type { Athlete, Session, Trial } from '@/lib/records';
 
 export type SessionDetail = {
@@ -26,7 +27,13 @@ export async function getSessionDetail(
     .where(and(eq(sessions.id, sessionId), eq(sessions.deleted, false)));
   const athlete = session && (await getAthlete(reader, session.athleteId));
   if (!session || !athlete) return null;
-  return { athlete, session, trials: await listSessionTrials(reader, sessionId) };
+
+  // After a conflict, the session and its trials can come from devices with different body masses.
+  const trials = (await listSessionTrials(reader, sessionId)).map((trial) => ({
+    ...trial,
+    energyJ: calculateEnergyJ(trial.flightMs, session.massKgAtTest),
+  }));
+  return { athlete, session, trials };
 }
 
 export function createSession(transaction: Transaction, session: NewSession): Promise<Session> {

@@ -1,6 +1,9 @@
 import type { ApiSchemas } from '@/lib/api/types';
 import { saveConflict, type Conflict } from '@/lib/database/conflicts';
-import type { Transaction } from '@/lib/database/database';
+import type { Reader, Transaction } from '@/lib/database/database';
+import { inIds } from '@/lib/database/in-ids';
+import { regenerateReport } from '@/lib/database/reports';
+import { trials } from '@/lib/database/schema/records';
 import { clearRejections } from '@/lib/database/upload-queue';
 import { upsertRows } from '@/lib/database/upsert-rows';
 import type { RecordType, StoredRecord } from '@/lib/records';
@@ -14,6 +17,7 @@ export async function storeServerChanges(
   transaction: Transaction,
   changes: ServerChange[],
 ): Promise<void> {
+  const correctedSessionIds = await listCorrectedSessionIds(transaction, changes);
   for (const type of RECORD_TYPES) {
     const rows = changes
       .filter((change) => change.type === type)
@@ -29,6 +33,27 @@ export async function storeServerChanges(
     transaction,
     parents.map(({ record }) => record.id),
   );
+
+  // After corrections on two devices, neither device's report covers the merged trials.
+  for (const sessionId of correctedSessionIds) await regenerateReport(transaction, sessionId);
+}
+
+/** The sessions in which `changes` discards or restores a stored trial. */
+async function listCorrectedSessionIds({ db }: Reader, changes: ServerChange[]): Promise<string[]> {
+  const discardedById = new Map<string, boolean>();
+  for (const { type, record } of changes) {
+    if (type === 'trial') discardedById.set(record.id, record.discarded);
+  }
+  if (discardedById.size === 0) return [];
+
+  const storedTrials = await db
+    .select({ id: trials.id, sessionId: trials.sessionId, discarded: trials.discarded })
+    .from(trials)
+    .where(inIds(trials.id, [...discardedById.keys()]));
+  const correctedTrials = storedTrials.filter(
+    ({ id, discarded }) => discarded !== discardedById.get(id),
+  );
+  return [...new Set(correctedTrials.map(({ sessionId }) => sessionId))];
 }
 
 function toStoredRecord(record: ServerRecord): StoredRecord<RecordType> {
