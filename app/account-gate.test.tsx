@@ -1,12 +1,15 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 
 import { Root } from '@/app/root';
-import { pressButton } from '@/dev/testing/account-steps';
+import { pressButton, submitSignIn } from '@/dev/testing/account-steps';
 import { emitAppState } from '@/dev/testing/app-state';
 import { buildAthleteProfile } from '@/dev/testing/builders';
-import { createTestDevice, renderApp } from '@/dev/testing/render-app';
+import { createMemoryStorage } from '@/dev/testing/memory-storage';
+import { createRecordingDevice, renderSession, sendJumps } from '@/dev/testing/recording';
+import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
 import { storeAthlete } from '@/dev/testing/test-database';
 import { createAthlete } from '@/lib/database/athletes';
+import { getSyncState } from '@/lib/database/sync-state';
 
 // Both storage faults below are logged.
 const warn = jest.spyOn(console, 'warn').mockImplementation();
@@ -20,6 +23,22 @@ it('opens Athletes offline with an expired access token', async () => {
   await renderApp(device);
 
   expect(await screen.findByText('Nora Vidal')).toBeOnTheScreen();
+});
+
+it('records a session offline with an expired access token', async () => {
+  const device = await createRecordingDevice('manual');
+  device.server.accounts.expireAccessTokens();
+  device.server.failRequests('offline');
+  await renderSession(device);
+
+  await sendJumps(device, { flightMs: 500 });
+  await pressButton('End session');
+
+  await screen.findByRole('heading', { name: 'Session result' });
+  expect(await device.readSession()).toMatchObject({
+    session: { status: 'completed' },
+    trials: [{ flightMs: 500 }],
+  });
 });
 
 it('opens the same data on retry after a storage error', async () => {
@@ -48,4 +67,37 @@ it('uploads on return to the foreground after the keychain was locked', async ()
   await emitAppState('active');
 
   await waitFor(() => expect(server.records.listRecords('athlete')).toHaveLength(1));
+});
+
+describe('the device id', () => {
+  async function readDeviceId({ database }: TestDevice): Promise<string> {
+    return (await database.read(getSyncState)).deviceId;
+  }
+
+  async function launchOnce() {
+    const device = await createTestDevice();
+    await renderApp(device);
+    await screen.findByText('Add your first athlete');
+    screen.unmount();
+    return { device, firstDeviceId: await readDeviceId(device) };
+  }
+
+  it('survives a restart', async () => {
+    const { device, firstDeviceId } = await launchOnce();
+
+    await renderApp(device);
+
+    expect(await readDeviceId(device)).toBe(firstDeviceId);
+  });
+
+  it('changes when the file arrives in a backup of another device', async () => {
+    const { device, firstDeviceId } = await launchOnce();
+    const services = { ...device.services, storage: createMemoryStorage() };
+    await renderApp({ ...device, services });
+
+    await submitSignIn();
+    await screen.findByText('Add your first athlete');
+
+    expect(await readDeviceId(device)).not.toBe(firstDeviceId);
+  });
 });

@@ -17,6 +17,7 @@ import { useServices } from '@/context/services-context';
 import { useResource } from '@/hooks/use-resource';
 import { createAccountDatabases } from '@/lib/auth/account-databases';
 import { loadAuth } from '@/lib/auth/auth';
+import { ensureUniqueDeviceId } from '@/lib/sync/device-id';
 
 type GateProps = { children: ReactNode };
 
@@ -52,7 +53,12 @@ function SignInGate({ children }: GateProps) {
 function DatabaseGate({ children }: GateProps) {
   const { assessor } = useAccount();
   const databases = useAccountDatabases();
-  const database = useResource(() => databases.open(assessor.id));
+  const { storage } = useServices();
+  const database = useResource(async () => {
+    const openedDatabase = await databases.open(assessor.id);
+    await ensureUniqueDeviceId(openedDatabase, storage);
+    return openedDatabase;
+  });
 
   if (database.status === 'loading') return <LaunchScreen />;
   if (database.status === 'failed') return <StorageErrorScreen onRetry={database.retry} />;

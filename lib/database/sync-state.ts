@@ -11,7 +11,7 @@ export async function getSyncState({ db }: Reader): Promise<SyncState> {
 
 export async function updateSyncState(
   { db }: Transaction,
-  changes: Partial<Pick<SyncState, 'cursor' | 'epoch' | 'lastSyncedAt'>>,
+  changes: Partial<Pick<SyncState, 'deviceId' | 'cursor' | 'epoch' | 'lastSyncedAt'>>,
 ): Promise<void> {
   await db.update(syncState).set(changes);
 }
