@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { AppText, BottomSheet, showToast, ToastHost } from '@/components/ui';
 import { themes } from '@/constants/theme';
@@ -43,6 +44,24 @@ it('asks before dropping unsaved changes', () => {
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('asks within its own modal, because iOS cannot dismiss two at once', () => {
+  render(<Host hasUnsavedChanges />);
+
+  pressButton('Close');
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+it('returns to the sheet when the back button answers the question', () => {
+  render(<Host hasUnsavedChanges />);
+  pressButton('Close');
+
+  fireEvent(screen.getByLabelText('Share'), 'requestClose');
+
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+  expect(screen.getByText('Content')).toBeOnTheScreen();
 });
 
 it('closes once the changes are discarded', () => {

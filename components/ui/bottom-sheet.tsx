@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
-import { DiscardDialog } from '@/components/ui/confirm-dialog';
+import { DiscardLayer } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
 import { radius, size, spacing, type Theme } from '@/constants/theme';
@@ -38,8 +38,13 @@ export function BottomSheet({
   const [isConfirming, setIsConfirming] = useState(false);
 
   function requestClose() {
+    Keyboard.dismiss();
     if (hasUnsavedChanges) setIsConfirming(true);
     else onClose();
+  }
+
+  function keepEditing() {
+    setIsConfirming(false);
   }
 
   function discardChanges() {
@@ -52,9 +57,11 @@ export function BottomSheet({
       label={title}
       isVisible={isVisible}
       position={isPhone ? 'flex-end' : 'center'}
-      onDismiss={requestClose}
+      onDismiss={isConfirming ? keepEditing : requestClose}
     >
       <View
+        collapsable={false}
+        importantForAccessibility={isConfirming ? 'no-hide-descendants' : 'auto'}
         style={[
           styles.sheet,
           isPhone ? { paddingBottom: Math.max(bottom, spacing.lg) } : styles.dialog,
@@ -82,11 +89,7 @@ export function BottomSheet({
         </ScrollView>
         {footer && <View style={styles.content}>{footer}</View>}
       </View>
-      <DiscardDialog
-        isVisible={isConfirming}
-        onConfirm={discardChanges}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirming && <DiscardLayer onConfirm={discardChanges} onCancel={keepEditing} />}
     </Overlay>
   );
 }

@@ -23,8 +23,43 @@ type ConfirmDialogProps = DialogControlProps & {
   children?: ReactNode;
 };
 
-export function ConfirmDialog({
-  isVisible,
+const DISCARD_PROPS = {
+  title: 'Discard changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+export function ConfirmDialog({ isVisible, ...panelProps }: ConfirmDialogProps) {
+  const { title, onCancel } = panelProps;
+
+  return (
+    <Overlay label={title} isVisible={isVisible} position="center" onDismiss={onCancel}>
+      <ConfirmPanel {...panelProps} />
+    </Overlay>
+  );
+}
+
+export function DiscardDialog(props: DialogControlProps) {
+  return <ConfirmDialog {...props} {...DISCARD_PROPS} />;
+}
+
+/**
+ * `DiscardDialog` for an open `Overlay`, which it covers. It is not a second modal: when two close
+ * together, iOS dismisses only the upper one, and the other blocks every touch.
+ */
+export function DiscardLayer(props: Omit<DialogControlProps, 'isVisible'>) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View role="alertdialog" aria-modal aria-label={DISCARD_PROPS.title} style={styles.layer}>
+      <ConfirmPanel {...props} {...DISCARD_PROPS} />
+    </View>
+  );
+}
+
+function ConfirmPanel({
   title,
   message,
   confirmLabel,
@@ -35,53 +70,45 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   children,
-}: ConfirmDialogProps) {
+}: Omit<ConfirmDialogProps, 'isVisible'>) {
   const styles = useStyles(createStyles);
 
   return (
-    <Overlay label={title} isVisible={isVisible} position="center" onDismiss={onCancel}>
-      <View style={styles.dialog}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <AppText variant="heading2" role="heading">
-            {title}
-          </AppText>
-          <AppText color="textSecondary">{message}</AppText>
-          {children}
-          <ButtonRow style={styles.buttons}>
-            <ActionButton variant="outlined" label={cancelLabel} onPress={onCancel} />
-            <ActionButton
-              variant={isDestructive ? 'destructive' : 'filled'}
-              label={confirmLabel}
-              icon={confirmIcon}
-              isBusy={isBusy}
-              onPress={onConfirm}
-            />
-          </ButtonRow>
-        </ScrollView>
-      </View>
-    </Overlay>
-  );
-}
-
-export function DiscardDialog(props: DialogControlProps) {
-  return (
-    <ConfirmDialog
-      {...props}
-      title="Discard changes?"
-      message="What you entered has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-    />
+    <View style={styles.dialog}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <AppText variant="heading2" role="heading">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{message}</AppText>
+        {children}
+        <ButtonRow style={styles.buttons}>
+          <ActionButton variant="outlined" label={cancelLabel} onPress={onCancel} />
+          <ActionButton
+            variant={isDestructive ? 'destructive' : 'filled'}
+            label={confirmLabel}
+            icon={confirmIcon}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+        </ButtonRow>
+      </ScrollView>
+    </View>
   );
 }
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    layer: {
+      position: 'absolute',
+      inset: 0,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.scrim,
+    },
     dialog: {
       flexShrink: 1,
       width: '88%',
