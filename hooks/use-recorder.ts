@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { hideActionToast } from '@/components/ui';
 import { useDatabase } from '@/context/database-context';
 import { useMatConnection, useMatState } from '@/context/mat-context';
 import { useServices } from '@/context/services-context';
@@ -28,6 +29,7 @@ export function useRecorder(
     }, [connection, recorder]),
   );
   useFocusEffect(useCallback(() => keepAwake.activate(), [keepAwake]));
+  useEffect(() => () => hideActionToast(), []);
   useLandingFeedback(recorder);
   useMatAssignment(recorder);
 

@@ -145,6 +145,18 @@ it('restores a deleted jump with Undo', async () => {
   expect(await screen.findByRole('button', { name: 'Delete jump 1' })).toBeOnTheScreen();
 });
 
+it('stops offering Undo once the screen is left', async () => {
+  const device = await openSession('manual');
+  await sendJumps(device, { flightMs: 500 });
+  await pressButton('Delete jump 1');
+  await screen.findByText('Jump deleted');
+
+  await pressButton('End session');
+  await screen.findByRole('heading', { name: 'Session result' });
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 it('shows a refused write and saves it on Retry', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation();
   const device = await openSession('manual');

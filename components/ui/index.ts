@@ -33,6 +33,6 @@ export { Separator } from './separator';
 export { StackHeader } from './stack-header';
 export { TabHeader } from './tab-header';
 export { TextField } from './text-field';
-export { showToast, ToastHost } from './toast';
+export { hideActionToast, showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
 export { useBottomInset } from './use-bottom-inset';

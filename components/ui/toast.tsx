@@ -40,6 +40,11 @@ export function showToast(content: ToastContent): void {
   });
 }
 
+/** For a screen that closes, whose state the action of a toast could no longer change. */
+export function hideActionToast(): void {
+  if (visibleToast?.action) Toast.hide();
+}
+
 function ToastPanel({ message, tone = 'primary', action }: ToastContent) {
   const styles = useStyles(createStyles);
   const color = useTheme().tones[tone].text;
