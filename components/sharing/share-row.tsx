@@ -5,6 +5,7 @@ import type { ColorName } from '@/constants/theme';
 import { useSyncEngine } from '@/context/sync-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { revokeShare, type ListedShare, type ShareState } from '@/lib/database/shares';
+import { cancelRejectedShare } from '@/lib/sync/removals';
 
 const STATE_VIEWS: Record<ShareState, { icon: IconName; color: ColorName; text: string }> = {
   active: { icon: 'checkmark-circle', color: 'positive', text: 'Has read-only access' },
@@ -23,7 +24,8 @@ type ShareRowProps = { share: ListedShare; athleteName: string };
 export function ShareRow({ share, athleteName }: ShareRowProps) {
   const syncEngine = useSyncEngine();
   const [isConfirming, setIsConfirming] = useState(false);
-  const revocation = useDatabaseMutation(revokeShare, {
+  const endShare = share.state === 'rejected' ? cancelRejectedShare : revokeShare;
+  const revocation = useDatabaseMutation(endShare, {
     errorMessage: 'Access wasn’t revoked. Try again.',
     onSuccess: () => void syncEngine.syncNow(),
   });

@@ -3,6 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressDialogButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, TEST_LOGIN } from '@/dev/testing/render-app';
 import { storeAthlete } from '@/dev/testing/test-database';
+import { createShare } from '@/lib/database/shares';
+import { listWaitingEntries, rejectEntry } from '@/lib/database/upload-queue';
 
 const OMAR = { email: 'omar@example.com', password: 'battery-staple', displayName: 'Omar' };
 
@@ -80,6 +82,24 @@ it('says that access lasts until an offline revocation is sent', async () => {
   await pressDialogButton('Revoke access?', 'Revoke');
 
   expect(await screen.findByText('Access ends at the next sync')).toBeOnTheScreen();
+});
+
+it('removes a rejected share, whose revocation the server would reject too', async () => {
+  const device = await createTestDevice();
+  const athlete = await storeAthlete(device.database);
+  await device.database.write(async (transaction) => {
+    await createShare(transaction, athlete.id, 'omar@club.local');
+    const [entry] = await listWaitingEntries(transaction, 1);
+    await rejectEntry(transaction, entry!, { rejectionReason: 'invalid', awaitedParentId: null });
+  });
+  device.server.failRequests('offline');
+  await renderApp(device, { route: ['AthleteDetail', { athleteId: athlete.id }] });
+  await pressButton('Share with colleague');
+
+  await pressButton('Revoke omar@club.local');
+  await pressDialogButton('Revoke access?', 'Revoke');
+
+  expect(await screen.findByText(/^No one yet/)).toBeOnTheScreen();
 });
 
 it('tells an unverified owner why invitations wait', async () => {
