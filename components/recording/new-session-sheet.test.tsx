@@ -6,9 +6,9 @@ import { storeAthlete } from '@/dev/testing/test-database';
 import { listUnfinishedSessions } from '@/lib/database/recordings';
 import { loadSettingsStore, type Settings } from '@/lib/settings';
 
-async function openSheet(bodyMassSource: Settings['bodyMassSource']) {
+async function openSheet(bodyMassSource: Settings['bodyMassSource'], massKg = 68) {
   const device = await createTestDevice();
-  const athlete = await storeAthlete(device.database, { massKg: 68 });
+  const athlete = await storeAthlete(device.database, { massKg });
   (await loadSettingsStore(device.services.storage)).setState({ bodyMassSource });
   await renderApp(device, { route: ['AthleteDetail', { athleteId: athlete.id }] });
   fireEvent.press((await screen.findAllByRole('button', { name: 'New session' }))[0]!);
@@ -42,6 +42,12 @@ it('uses the typed mass under Always ask', async () => {
   await pressButton(/^Manual\./);
 
   expect(await screen.findByText('Nora Vidal · 72.5 kg')).toBeOnTheScreen();
+});
+
+it('proposes the unrounded mass of the profile under Always ask', async () => {
+  await openSheet('ask', 72.25);
+
+  expect(await screen.findByLabelText('Body mass today')).toHaveDisplayValue('72.25');
 });
 
 it('starts no session with a mass out of range', async () => {

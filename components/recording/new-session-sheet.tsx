@@ -9,9 +9,11 @@ import { OptionPanel } from '@/components/recording/option-panel';
 import { SESSION_ROUTES } from '@/lib/recording/session-routes';
 import { BottomSheet, FormTextField } from '@/components/ui';
 import { useMatState } from '@/context/mat-context';
+import { useServices } from '@/context/services-context';
 import { useSetting } from '@/context/settings-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useFormatter } from '@/hooks/use-formatter';
+import { formatDecimalInput } from '@/lib/athletes/athlete-input';
 import { massFieldSchema } from '@/lib/athletes/athlete-schema';
 import { startRecording } from '@/lib/database/recordings';
 import type { Athlete, Session } from '@/lib/records';
@@ -27,12 +29,13 @@ export function NewSessionSheet({ isVisible, ...props }: NewSessionSheetProps) {
 
 function OpenSheet({ athlete, onClose }: Omit<NewSessionSheetProps, 'isVisible'>) {
   const navigation = useNavigation();
+  const { locale } = useServices();
   const asksForMass = useSetting('bodyMassSource') === 'ask';
   const matId = useMatState(({ status, mat }) => (status === 'connected' && mat ? mat.id : null));
   const profileMass = useFormatter().formatBodyMeasure(athlete.massKg);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { massKg: profileMass },
+    defaultValues: { massKg: formatDecimalInput(athlete.massKg, locale) },
   });
 
   const start = useDatabaseMutation(startRecording, {

@@ -2,8 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { ActionButton, BottomSheet, FormTextField } from '@/components/ui';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useServices } from '@/context/services-context';
 import { useCorrectBodyMass } from '@/hooks/use-session-corrections';
+import { formatDecimalInput } from '@/lib/athletes/athlete-input';
 import { athleteSchema } from '@/lib/athletes/athlete-schema';
 import type { Session } from '@/lib/records';
 
@@ -12,11 +13,11 @@ const bodyMassSchema = athleteSchema.pick({ massKg: true });
 type BodyMassSheetProps = { session: Session; onClose: () => void };
 
 export function BodyMassSheet({ session, onClose }: BodyMassSheetProps) {
-  const { formatBodyMeasure } = useFormatter();
+  const { locale } = useServices();
   const correction = useCorrectBodyMass(session.id, onClose);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(bodyMassSchema),
-    defaultValues: { massKg: formatBodyMeasure(session.massKgAtTest) },
+    defaultValues: { massKg: formatDecimalInput(session.massKgAtTest, locale) },
   });
   const submitForm = handleSubmit(({ massKg }) => correction.run(massKg));
 

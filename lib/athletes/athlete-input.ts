@@ -1,4 +1,5 @@
 import type { AthleteInput } from '@/lib/athletes/athlete-schema';
+import { getDecimalSeparator } from '@/lib/format/decimal-separator';
 import type { AthleteProfile } from '@/lib/records';
 import { normalizeSearchText } from '@/lib/search-text';
 
@@ -39,7 +40,6 @@ export function suggestTeams(teamNames: readonly string[], text: string): string
 }
 
 /** Unlike `Formatter`, it neither rounds nor uses digits that `parseDecimal` rejects. */
-function formatDecimalInput(value: number | null, locale: string): string {
-  const separator = (0.5).toLocaleString(locale).includes(',') ? ',' : '.';
-  return value === null ? '' : String(value).replace('.', separator);
+export function formatDecimalInput(value: number | null, locale: string): string {
+  return value === null ? '' : String(value).replace('.', getDecimalSeparator(locale));
 }
