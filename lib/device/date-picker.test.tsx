@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Button, Platform } from 'react-native';
+import { Button, Modal, Platform } from 'react-native';
 
 import { themes } from '@/constants/theme';
 import { DatePicker } from '@/lib/device/date-picker';
@@ -83,6 +83,12 @@ describe('on iOS', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
     expect(onChange.mock.calls).toEqual([['1999-01-05']]);
+  });
+
+  it('does not turn an iPhone that is held in landscape', () => {
+    openPicker();
+
+    expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
   });
 
   it('closes without a change on Cancel', () => {

@@ -58,7 +58,12 @@ function IosDatePicker({ label, value, theme, onChange, children }: DatePickerPr
     <>
       {children(() => setDraftDate(getInitialDate(value)))}
       {draftDate && (
-        <Modal transparent animationType="fade" onRequestClose={closePicker}>
+        <Modal
+          transparent
+          supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+          animationType="fade"
+          onRequestClose={closePicker}
+        >
           <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
             <View style={[styles.dialog, { backgroundColor: colors.panelSolid }]}>
               <Text role="heading" style={[typography.heading2, { color: colors.textPrimary }]}>

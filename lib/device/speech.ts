@@ -10,7 +10,8 @@ export const speech: Speech = {
   speak(text) {
     // expo-speech queues utterances. Native calls run in order, so this clears only earlier ones.
     stopSpeaking();
-    speak(text, { language: 'en' });
+    // In the app's own audio session, iOS would stop any music that is playing.
+    speak(text, { language: 'en', useApplicationAudioSession: false });
   },
   stop: stopSpeaking,
 };
