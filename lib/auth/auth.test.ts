@@ -1,6 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { createInMemoryServer } from '@/dev/in-memory-server';
 import { createMemoryStorage } from '@/dev/testing/memory-storage';
-import { getAssessor } from '@/lib/api/auth';
+import { createTestServices } from '@/dev/testing/test-services';
+import { confirmVerification, getAssessor } from '@/lib/api/auth';
+import { emailReport } from '@/lib/api/reports';
+import { createSyncApi } from '@/lib/api/sync';
 import { AccountMismatchError, loadAuth } from '@/lib/auth/auth';
 
 const DANA = { email: 'dana@example.com', password: 'correct-horse', displayName: 'Dana' };
@@ -48,6 +53,29 @@ describe('token refresh', () => {
     const assessors = await Promise.all([1, 2, 3].map(() => getAssessor(client)));
 
     expect(assessors.map(({ email }) => email)).toEqual([DANA.email, DANA.email, DANA.email]);
+    expect(server.requestLog.filter((request) => request === 'POST /auth/refresh')).toHaveLength(1);
+  });
+
+  it('repeats a push, a pull and an e-mail that are refused together', async () => {
+    const { server, client } = await createSignedInDevice();
+    await confirmVerification(client, { code: server.getCode(DANA.email) });
+    const syncApi = createSyncApi(client);
+    const mail = {
+      reportId: randomUUID(),
+      recipient: 'nora@example.com',
+      idempotencyKey: randomUUID(),
+      pdf: { uri: 'file:///cache/report.pdf', name: 'report.pdf', mimeType: 'application/pdf' },
+      signal: new AbortController().signal,
+    };
+    server.accounts.expireAccessTokens();
+
+    const results = await Promise.allSettled([
+      syncApi.push({ deviceId: randomUUID(), epoch: null, changes: [] }),
+      syncApi.pull({ since: null, limit: 1 }),
+      emailReport(client, createTestServices().files, mail),
+    ]);
+
+    expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'fulfilled']);
     expect(server.requestLog.filter((request) => request === 'POST /auth/refresh')).toHaveLength(1);
   });
 

@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { pressButton } from '@/dev/testing/account-steps';
+import { createTestDevice, renderApp } from '@/dev/testing/render-app';
+
+async function openWithoutPermission() {
+  const device = await createTestDevice();
+  device.services.matTransport.setBluetooth('denied');
+  await renderApp(device, { route: ['Tabs', { screen: 'Mat' }] });
+  await screen.findByText('Allow Bluetooth to measure');
+  return device.services.matTransport;
+}
+
+it('finds the mat on Android once Ask again is granted', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const mat = await openWithoutPermission();
+  jest.spyOn(mat, 'requestPermission').mockImplementation(async () => mat.setBluetooth('ready'));
+
+  await pressButton('Ask again');
+
+  expect(await screen.findByRole('button', { name: /^Connect to Simulated/ })).toBeOnTheScreen();
+});
+
+it('does not offer Ask again on iOS, which prompts only once', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await openWithoutPermission();
+
+  expect(screen.queryByRole('button', { name: 'Ask again' })).toBeNull();
+});
