@@ -4,8 +4,10 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { Root } from '@/app/root';
+import { applyBrowserFontScale } from '@/dev/browser/font-scale';
 import { createBrowserServices } from '@/dev/browser/services';
 import { ControlPanel } from '@/dev/control-panel/control-panel';
+import { connectDatabaseSwitch, databaseSwitch } from '@/dev/database-switch';
 import { createSimulatedMat } from '@/dev/mat/simulated-mat';
 import { connectNetworkSwitch, networkSwitch } from '@/dev/network-switch';
 import { createProbe } from '@/dev/probe/probe';
@@ -16,10 +18,13 @@ const simulatedMat = createSimulatedMat();
 const platformServices = isBrowser
   ? createBrowserServices(simulatedMat)
   : createDeviceServices(getServerUrl(), simulatedMat);
-const { probe, services } = createProbe(connectNetworkSwitch(platformServices), simulatedMat);
+const switchedServices = connectDatabaseSwitch(connectNetworkSwitch(platformServices));
+const { probe, services } = createProbe(switchedServices, simulatedMat);
 
-// Playwright drives the mat and takes measurements through these globals.
-Object.assign(globalThis, { simulatedMat, probe });
+if (isBrowser) applyBrowserFontScale();
+
+// Playwright drives the stand-ins and takes measurements through these globals.
+Object.assign(globalThis, { simulatedMat, databaseSwitch, probe });
 
 const hasControls = !isBrowser || new URLSearchParams(location.search).get('controls') !== 'off';
 
