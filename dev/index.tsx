@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { Root } from '@/app/root';
 import { applyBrowserFontScale } from '@/dev/browser/font-scale';
@@ -21,7 +22,11 @@ const platformServices = isBrowser
 const switchedServices = connectDatabaseSwitch(connectNetworkSwitch(platformServices));
 const { probe, services } = createProbe(switchedServices, simulatedMat);
 
-if (isBrowser) applyBrowserFontScale();
+if (isBrowser) {
+  // Off by default in a browser, which leaves the controls of an inactive tab focusable.
+  enableScreens();
+  applyBrowserFontScale();
+}
 
 // Playwright drives the stand-ins and takes measurements through these globals.
 Object.assign(globalThis, { simulatedMat, databaseSwitch, probe });

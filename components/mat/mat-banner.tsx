@@ -107,7 +107,7 @@ function BannerRow({ tone, title, detail, children }: BannerRowProps) {
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="small" color="textSecondary">
+          <AppText variant="footnote" color="textSecondary">
             {detail}
           </AppText>
         )}
@@ -134,7 +134,9 @@ const styles = StyleSheet.create({
     flexBasis: 72,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'baseline',
     columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   title: { flexShrink: 1 },
 });

@@ -65,5 +65,10 @@ export function MatOverview() {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: size.touchTarget, marginTop: 0, marginBottom: -spacing.lg },
+  header: {
+    minHeight: size.touchTarget,
+    alignContent: 'center',
+    marginTop: 0,
+    marginBottom: -spacing.lg,
+  },
 });

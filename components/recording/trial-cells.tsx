@@ -87,7 +87,7 @@ export function TrialTableHeader() {
 const styles = StyleSheet.create({
   row: { minHeight: size.touchTarget, flexDirection: 'row', alignItems: 'center' },
   cells: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  leading: { width: 36, marginLeft: spacing.xs / 2 },
+  leading: { width: 34, marginLeft: spacing.xs },
   narrowHeader: { letterSpacing: -0.5 },
   narrowValue: { fontSize: 14, letterSpacing: -0.8 },
   trailing: { width: size.touchTarget },

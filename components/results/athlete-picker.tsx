@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 
 import {
   AppText,
@@ -8,6 +8,7 @@ import {
   LoadingRows,
   Panel,
   SearchField,
+  Separator,
 } from '@/components/ui';
 import { useMoveTargets } from '@/hooks/use-move-targets';
 import type { Athlete } from '@/lib/records';
@@ -41,19 +42,21 @@ export function AthletePicker({
     }
     return (
       <Panel role="radiogroup" aria-label="Athletes" isPadded={false}>
-        {data.athletes.map((athlete) => (
-          <ListItem
-            key={athlete.id}
-            aria-label={athlete.name}
-            title={athlete.name}
-            subtitle={athlete.team ?? athlete.sport ?? undefined}
-            numberOfLines={2}
-            leading={<Avatar name={athlete.name} isSelected={athlete.id === selectedAthleteId} />}
-            role="radio"
-            aria-checked={athlete.id === selectedAthleteId}
-            isSelected={athlete.id === selectedAthleteId}
-            onPress={() => onSelect(athlete)}
-          />
+        {data.athletes.map((athlete, index) => (
+          <Fragment key={athlete.id}>
+            {index > 0 && <Separator />}
+            <ListItem
+              aria-label={athlete.name}
+              title={athlete.name}
+              subtitle={athlete.team ?? athlete.sport ?? undefined}
+              numberOfLines={2}
+              leading={<Avatar name={athlete.name} isSelected={athlete.id === selectedAthleteId} />}
+              role="radio"
+              aria-checked={athlete.id === selectedAthleteId}
+              isSelected={athlete.id === selectedAthleteId}
+              onPress={() => onSelect(athlete)}
+            />
+          </Fragment>
         ))}
       </Panel>
     );

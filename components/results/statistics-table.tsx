@@ -18,7 +18,7 @@ type StatisticsTableProps = {
   rows: readonly StatisticsRow[];
   /** The index of the value column that leads the table. */
   emphasizedIndex?: number;
-  /** Larger names, for the main table of a screen. */
+  /** Larger names and leading values, for the main table of a screen. */
   isProminent?: boolean;
 };
 
@@ -69,7 +69,11 @@ export function StatisticsTable({
                 align="right"
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                style={[styles.value, index === emphasizedIndex && styles.emphasized]}
+                style={[
+                  styles.value,
+                  index === emphasizedIndex && styles.emphasized,
+                  index === emphasizedIndex && isProminent && styles.prominent,
+                ]}
               >
                 {value}
               </AppText>
@@ -96,5 +100,6 @@ const styles = StyleSheet.create({
   },
   name: { flex: 2, gap: spacing.sm },
   value: { flex: 1, minWidth: 55 },
+  prominent: { fontSize: 19, lineHeight: 24 },
   emphasized: { fontFamily: fontFamily.monoSemiBold },
 });

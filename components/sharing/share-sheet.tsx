@@ -59,7 +59,7 @@ export function ShareSheet({ athlete, isVisible, onClose }: ShareSheetProps) {
       }
     >
       <AppText variant="small" color="textSecondary">
-        They can read the whole athlete: profile, sessions, reports and all notes. They can’t edit
+        They can see this athlete’s profile, sessions, reports and all notes, but can’t edit
         anything.
       </AppText>
       {!assessor.emailVerified && (

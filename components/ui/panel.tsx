@@ -16,15 +16,9 @@ export function Panel({ rail, tint, isPadded = true, style, children, ...viewPro
   const { tones } = useTheme();
 
   return (
-    <View
-      {...viewProps}
-      style={[
-        styles.panel,
-        isPadded && styles.padded,
-        tint && { backgroundColor: tones[tint].tint },
-        style,
-      ]}
-    >
+    <View {...viewProps} style={[styles.panel, isPadded && styles.padded, style]}>
+      {/* Over the panel's fill, because the canvas's violet would change the tint's hue. */}
+      {tint && <View style={[StyleSheet.absoluteFill, { backgroundColor: tones[tint].tint }]} />}
       {children}
       {rail && <Rail tone={rail} />}
     </View>

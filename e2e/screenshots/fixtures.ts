@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import path from 'node:path';
 
 import { size } from '@/constants/theme';
@@ -25,7 +25,10 @@ export type ScreenshotOptions = {
 };
 
 type ScreenshotFixtures = ScreenshotOptions & {
-  /** Saves output/screenshots/PROJECT-THEME/NAME.png for each theme. */
+  /**
+   * Saves output/screenshots/PROJECT-THEME/NAME.png for each theme. Waits until the content has
+   * loaded, unless `name` ends in "-loading".
+   */
   captureScreen(name: string, page?: Page): Promise<void>;
 };
 
@@ -40,6 +43,7 @@ export const test = base.extend<ScreenshotFixtures>({
   ) => {
     await use(async (name, page = defaultPage) => {
       await page.waitForTimeout(TRANSITION_MS);
+      if (!name.endsWith('-loading')) await expect(getLoadingRows(page)).toHaveCount(0);
 
       // The pictures come first, because a toast or a scan may end during the checks.
       for (const colorScheme of colorSchemes) {
@@ -65,6 +69,10 @@ export const test = base.extend<ScreenshotFixtures>({
     });
   },
 });
+
+export function getLoadingRows(page: Page): Locator {
+  return page.getByRole('progressbar', { name: 'Loading' });
+}
 
 async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
   await page.emulateMedia({ colorScheme });

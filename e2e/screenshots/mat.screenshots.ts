@@ -1,5 +1,8 @@
 import { expect, test } from './fixtures';
 
+/** The app's script has run by then, and its first connection attempt has not. */
+const STALL_CONNECT_SCRIPT = `addEventListener('DOMContentLoaded', () => simulatedMat.setConnectStalled(true))`;
+
 test('mat connection', async ({ device, account, page, mat, captureScreen }) => {
   await device.signIn(account);
   await mat.setInRange(false);
@@ -58,6 +61,13 @@ test('mat banner', async ({ seededDevice, page, mat, captureScreen }) => {
   await page.getByRole('button', { name: 'New session' }).first().click();
   await mat.stepOn();
   await captureScreen('mat-banner-connected');
+
+  await page.addInitScript(STALL_CONNECT_SCRIPT);
+  await page.reload();
+  await page.getByRole('button', { name: /^Alba Ferrer,/ }).click();
+  await page.getByRole('button', { name: 'New session' }).first().click();
+  await expect(page.getByText('Connecting')).toBeVisible();
+  await captureScreen('mat-banner-connecting');
 });
 
 test('simulator', async ({ device, account, page, captureScreen }) => {
@@ -65,6 +75,7 @@ test('simulator', async ({ device, account, page, captureScreen }) => {
   await device.connectMat();
   await page.goto(new URL('/', page.url()).href);
   await expect(page.getByText('Sending to the app')).toBeVisible();
+  await device.openTab('Mat');
   await captureScreen('simulator-collapsed');
 
   await page.getByRole('button', { name: /^Simulator/ }).click();
