@@ -54,7 +54,7 @@ function scaleComponent(component: WebComponent, fontScale: number): void {
 
 /** Emulates `adjustsFontSizeToFit`. */
 function shrinkOverflowingText(): void {
-  for (const text of document.querySelectorAll<HTMLElement>('[data-minimum-scale]')) {
+  for (const text of Array.from(document.querySelectorAll<HTMLElement>('[data-minimum-scale]'))) {
     if (text.scrollWidth <= text.clientWidth) continue;
     const zoom = (text.currentCSSZoom * text.clientWidth) / (text.scrollWidth + 1);
     text.style.zoom = String(Math.max(zoom, Number(text.dataset.minimumScale)));
