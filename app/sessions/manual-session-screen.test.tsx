@@ -167,7 +167,7 @@ it('shows a refused write and saves it on Retry', async () => {
   await setWritesRefused(device.database, false);
   await pressButton('Retry');
 
-  await waitFor(() => expect(screen.queryByText('1 jump not saved')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('1 jump not saved')).not.toBeOnTheScreen());
   expect((await device.readSession())?.trials).toHaveLength(1);
   warn.mockRestore();
 });

@@ -182,7 +182,7 @@ describe('deleting', () => {
     await pressButton('Delete');
     await pressButton('Delete session');
 
-    await waitFor(() => expect(screen.queryByText('Session result')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Session result')).not.toBeOnTheScreen());
     expect(await device.database.read((reader) => getSessionDetail(reader, session.id))).toBeNull();
   });
 });

@@ -35,6 +35,6 @@ it('abandons the session after a confirmation', async () => {
   await pressButton('Abandon');
   await pressButton('Yes, abandon');
 
-  await waitFor(() => expect(screen.queryByText('Unfinished Smart session')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Unfinished Smart session')).not.toBeOnTheScreen());
   expect((await readSession())?.session.status).toBe('abandoned');
 });
