@@ -119,7 +119,7 @@ it('lets the owner share the athlete', async () => {
 
   await pressButton('Share with colleague');
 
-  expect(await screen.findByLabelText(/e-mail/i)).toBeVisible();
+  expect(await screen.findByLabelText('Colleague’s e-mail')).toBeVisible();
 });
 
 it('does not let a colleague share the athlete', async () => {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { ActionButton, ButtonRow, Icon, ListItem, Rail, type IconName } from '@/components/ui';
-import { spacing, type ColorName } from '@/constants/theme';
+import { size, spacing, type ColorName } from '@/constants/theme';
 import { useAccount } from '@/context/auth-context';
 import { useSyncNow, useSyncStatus } from '@/context/sync-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
@@ -69,5 +69,5 @@ export function EmailRow({ email, showsAthlete }: EmailRowProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  actions: { maxWidth: size.formWidth, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });
