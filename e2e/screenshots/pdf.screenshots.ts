@@ -22,7 +22,7 @@ const PDF_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots', 'pdf');
 const EMBEDDED_GEIST_PATTERN = /^\w+\+Geist.* yes +yes +yes /;
 
 test.beforeAll(({}, { project }) => {
-  test.skip(project.name !== 'phone-dark', 'A PDF is the same on every device.');
+  test.skip(project.name !== 'phone', 'A PDF is the same on every device.');
   mkdirSync(PDF_DIRECTORY, { recursive: true });
 });
 
