@@ -1,55 +1,66 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RangeBadge } from '@/components/charts/range-badge';
-import { AppText } from '@/components/ui';
+import { RANGE_STATUS_APPEARANCE } from '@/components/charts/range-badge';
+import { AppText, Badge } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLayout } from '@/hooks/use-layout';
+import { RANGE_STATUS_LABELS } from '@/lib/metrics/normal-range';
 import type { Standing } from '@/lib/team/standings';
 
 type CurrentAthleteProps = { standing: Standing; overline: string };
 
 export function CurrentAthlete({ standing, overline }: CurrentAthleteProps) {
-  const formatter = useFormatter();
   const isPhone = useLayout() === 'phone';
-  const { name, comparison, baselineCm } = standing;
 
-  function renderBaseline() {
-    if (comparison) return `${formatter.formatChange(comparison.changePct)} % vs baseline`;
-    if (baselineCm === null) return 'No baseline yet';
-    return `Baseline ${formatter.formatHeightWithUnit(baselineCm)}`;
-  }
-
-  // The column of the baseline has a constant width, so that a landing never wraps the name anew.
   return (
-    <View style={styles.row}>
-      <View style={styles.titles}>
+    <View>
+      <View style={styles.heading}>
         <AppText variant="overline" color="primary">
           {overline}
         </AppText>
-        <AppText
-          variant="heading1"
-          role="heading"
-          numberOfLines={2}
-          style={isPhone ? styles.name : styles.tabletName}
-        >
-          {name}
-        </AppText>
+        <BaselineStatus standing={standing} />
       </View>
-      <View accessible style={styles.baseline}>
-        {comparison && <RangeBadge status={comparison.status} />}
-        <AppText variant="footnote" color="textSecondary" align="right">
-          {renderBaseline()}
-        </AppText>
-      </View>
+      <AppText
+        variant="heading1"
+        role="heading"
+        numberOfLines={2}
+        style={isPhone ? styles.name : styles.tabletName}
+      >
+        {standing.name}
+      </AppText>
     </View>
   );
 }
 
+/** The baseline until the first jump, then the best jump's change against it. */
+function BaselineStatus({ standing: { comparison, baselineCm } }: { standing: Standing }) {
+  const formatter = useFormatter();
+
+  if (comparison) {
+    const { status, changePct } = comparison;
+    const label = `${RANGE_STATUS_LABELS[status]} ${formatter.formatChange(changePct)} %`;
+    return <Badge label={label} {...RANGE_STATUS_APPEARANCE[status]} />;
+  }
+  return (
+    <AppText variant="footnote" color="textSecondary">
+      {baselineCm === null
+        ? 'No baseline yet'
+        : `Baseline ${formatter.formatHeightWithUnit(baselineCm)}`}
+    </AppText>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.xs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  name: { fontSize: 32, lineHeight: 38 },
-  tabletName: { fontSize: 48, lineHeight: 56 },
-  baseline: { minWidth: 124, alignItems: 'flex-end', gap: spacing.xs, paddingBottom: spacing.xs },
+  heading: {
+    minHeight: 24,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  name: { fontSize: 34, lineHeight: 40 },
+  tabletName: { fontSize: 56, lineHeight: 64 },
 });

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui';
@@ -6,6 +7,9 @@ import { isCountedTrial } from '@/lib/metrics/trials';
 import type { Recorder } from '@/lib/recording/recorder';
 import { listSetTrials } from '@/lib/recording/target';
 import { isLastStep } from '@/lib/team/turns';
+
+/** In a narrower window the arrow would wrap the action bar onto two lines. */
+const MIN_ARROW_WINDOW_WIDTH = 360;
 
 type NextTurnButtonProps = {
   recorder: Recorder;
@@ -22,6 +26,7 @@ export function NextTurnButton(props: NextTurnButtonProps) {
     recorder.store,
     ({ trials, target }) => !listSetTrials(trials, target).some(isCountedTrial),
   );
+  const hasArrow = useWindowDimensions().width >= MIN_ARROW_WINDOW_WIDTH;
   const isLastAthlete = test.queue.length === 1;
 
   if (isLastAthlete && isLastStep(test)) {
@@ -37,7 +42,7 @@ export function NextTurnButton(props: NextTurnButtonProps) {
   }
   return (
     <ActionButton
-      icon="arrow-forward"
+      icon={hasArrow ? 'arrow-forward' : undefined}
       label={isLastAthlete ? 'Next step' : 'Next athlete'}
       isDisabled={isDisabled}
       onPress={onNext}

@@ -49,6 +49,6 @@ export function ProtocolPicker({ protocol, onChange }: ProtocolPickerProps) {
 
 const styles = StyleSheet.create({
   description: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  pictogram: { width: PICTOGRAM_WIDTH },
+  pictogram: { width: '30%', maxWidth: PICTOGRAM_WIDTH },
   texts: { flex: 1 },
 });

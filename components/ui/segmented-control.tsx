@@ -71,7 +71,7 @@ const createStyles = ({ colors, tones }: Theme) =>
       borderRadius: radius.control,
       borderWidth: size.edge,
       borderColor: colors.outline,
-      backgroundColor: colors.controlFill,
+      backgroundColor: colors.fieldFill,
     },
     // The negative margin draws the selected segment's edge over the track's edge.
     segment: {

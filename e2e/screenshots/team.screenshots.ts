@@ -1,5 +1,5 @@
 import { addAthlete, getButton, waitForRecording } from '@/e2e/support/recording-steps';
-import { completeTurn, jumpAs, startTeamTest } from '@/e2e/support/team-steps';
+import { completeTurn, jumpAs, startTeamTest, waitForSummary } from '@/e2e/support/team-steps';
 
 import { expect, test } from './fixtures';
 
@@ -24,6 +24,7 @@ test('Team tab without results', async ({ device, account, page, captureScreen }
   await getButton(page, 'End test').click();
   await captureScreen('team-test-end');
   await getButton(page, 'Finish').click();
+  await waitForSummary(page);
   await captureScreen('team-test-summary-no-address');
 });
 
@@ -65,6 +66,7 @@ test.describe('with a squad', () => {
     await getButton(page, /^Continue later/).click();
     await captureScreen('team-unfinished');
     await getButton(page, 'Finish').click();
+    await waitForSummary(page);
     await captureScreen('team-test-summary');
   });
 
@@ -82,6 +84,7 @@ test.describe('with a squad', () => {
 
     await getButton(page, 'Back').click();
     await getButton(page, /^Finish now/).click();
+    await waitForSummary(page);
     await captureScreen('team-test-summary-smart');
     await device.setOffline(true);
     await getButton(page, 'E-mail 2 reports').click();

@@ -31,3 +31,7 @@ export async function completeTurn(
   await device.mat.stepOff();
   await getButton(device.page, /^(Next athlete|Next step|Finish test)$/).click();
 }
+
+export async function waitForSummary(page: Page): Promise<void> {
+  await expect(page.getByText('Tested', { exact: true })).toBeVisible();
+}

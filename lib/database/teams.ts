@@ -56,7 +56,7 @@ export async function listTeamOptions({ db, assessorId }: Reader): Promise<TeamO
   return [...rows.filter(({ team }) => team !== null), everyone];
 }
 
-export function listTeamMembers({ db }: Reader, team: string | null): Promise<TeamMember[]> {
+function listTeamMembers({ db }: Reader, team: string | null): Promise<TeamMember[]> {
   const { id, name, massKg, ownerId } = athletes;
   return db
     .select({ id, name, team: athletes.team, massKg, ownerId })
