@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const ignoredPaths = ['<rootDir>/server/', '<rootDir>/output/', '<rootDir>/benchmarks/sync-peer/'];
 
 const sharedOptions = {
@@ -16,6 +18,10 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['**/*.test.ts?(x)'],
       testPathIgnorePatterns: ['/node_modules/', '\\.integration\\.test\\.ts$'],
+      // @exodus/bytes is published only as ES modules, so Babel must transform it too.
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('|expo|', '|expo|@exodus/bytes|'),
+      ),
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-setup.ts'],

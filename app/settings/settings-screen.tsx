@@ -1,3 +1,4 @@
+import { ExportSection } from '@/components/export/export-section';
 import { AccountSection } from '@/components/settings/account-section';
 import { PreferencesSection } from '@/components/settings/preferences-section';
 import { BackupSection } from '@/components/sync/backup-section';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
     >
       <PreferencesSection />
       <BackupSection />
+      <ExportSection />
       <AccountSection />
       <AppText variant="footnote" color="textTertiary" align="center">
         Saltus {appVersion}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ColumnSheet } from '@/components/roster-import/column-sheet';
+import { AppText, Icon, SectionHeader, Touchable } from '@/components/ui';
+import { radius, size, spacing, type ColorName, type Theme } from '@/constants/theme';
+import { useStyles } from '@/context/theme-context';
+import type { RosterPreview } from '@/hooks/use-roster-preview';
+import { getColumnTitle, type RosterColumn } from '@/lib/csv/roster-columns';
+import { FIELD_LABELS, FORMAT_LABELS } from '@/lib/csv/roster-fields';
+
+const MIN_TILE_WIDTH = 130;
+
+type ColumnSectionProps = { preview: RosterPreview };
+
+export function ColumnSection({ preview }: ColumnSectionProps) {
+  const styles = useStyles(createStyles);
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const { columns } = preview;
+  const openColumn = columns.find(({ index }) => index === openIndex);
+  const readCount = columns.filter(({ field }) => field !== null).length;
+
+  return (
+    <>
+      <SectionHeader title="Columns" detail={`${readCount} of ${columns.length} read`} />
+      <View style={styles.tiles}>
+        {columns.map((column) => (
+          <Touchable
+            key={column.index}
+            aria-label={`${getColumnTitle(column)}: ${describeReading(column)}`}
+            onPress={() => setOpenIndex(column.index)}
+            style={[styles.tile, column.field === null && styles.ignoredTile]}
+          >
+            <View style={styles.texts}>
+              <AppText variant="footnote" color="textTertiary" numberOfLines={1}>
+                {column.header || column.example}
+              </AppText>
+              <AppText variant="smallBold" color={getReadingColor(column)}>
+                {describeReading(column)}
+              </AppText>
+            </View>
+            <Icon name="chevron-down" size={14} color="textTertiary" />
+          </Touchable>
+        ))}
+      </View>
+      {openColumn && (
+        <ColumnSheet
+          column={openColumn}
+          onChangeField={(field) => preview.setField(openColumn.index, field)}
+          onChangeFormat={(format) => preview.setFormat(openColumn.index, format)}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function describeReading({ field, format }: RosterColumn): string {
+  if (field === null) return 'Not imported';
+  if (format === null || format === 'mIsMale') return FIELD_LABELS[field];
+  const isUnit = field === 'massKg' || field === 'heightCm';
+  return `${FIELD_LABELS[field]} · ${isUnit ? format : FORMAT_LABELS[format]}`;
+}
+
+function getReadingColor({ field, question }: RosterColumn): ColorName {
+  if (question) return 'caution';
+  return field === null ? 'textTertiary' : 'textPrimary';
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    tile: {
+      flexGrow: 1,
+      flexBasis: MIN_TILE_WIDTH,
+      minHeight: size.field,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingVertical: spacing.xs,
+      paddingHorizontal: spacing.md,
+      borderRadius: radius.control,
+      borderWidth: size.edge,
+      borderColor: colors.separator,
+      backgroundColor: colors.panel,
+    },
+    ignoredTile: {
+      borderStyle: 'dashed',
+      borderColor: colors.outline,
+      backgroundColor: colors.transparent,
+    },
+    texts: { flex: 1 },
+  });
+}
