@@ -3,7 +3,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AthleteDetailScreen } from '@/app/athletes/athlete-detail-screen';
 import { AthleteFormScreen } from '@/app/athletes/athlete-form-screen';
-import { RosterImportScreen } from '@/app/athletes/roster-import-screen';
 import { ReauthenticateScreen } from '@/app/auth/reauthenticate-screen';
 import { VerifyEmailScreen } from '@/app/auth/verify-email-screen';
 import { MatConnectionScreen } from '@/app/mat/mat-connection-screen';
@@ -23,6 +22,12 @@ import { TeamTestSummaryScreen } from '@/app/team/team-test-summary-screen';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+/** Keeps the encoding tables and the workbook reader off the start-up path. */
+function loadRosterImportScreen() {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- getComponent is synchronous.
+  return require('@/app/athletes/roster-import-screen').RosterImportScreen;
+}
+
 /** The screens of a signed-in assessor. */
 export function StackNavigator() {
   const animation = useReducedMotion() ? 'none' : 'default';
@@ -35,7 +40,7 @@ export function StackNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="AthleteDetail" component={AthleteDetailScreen} />
       <Stack.Screen name="AthleteForm" component={AthleteFormScreen} />
-      <Stack.Screen name="RosterImport" component={RosterImportScreen} />
+      <Stack.Screen name="RosterImport" getComponent={loadRosterImportScreen} />
       <Stack.Screen name="MatConnection" component={MatConnectionScreen} />
       <Stack.Screen name="ManualSession" component={ManualSessionScreen} />
       <Stack.Screen name="SmartSession" component={SmartSessionScreen} />

@@ -31,7 +31,10 @@ export function useRosterImport(onImported: () => void): RosterImport {
       errorMessage: 'No athletes were imported. Your preview is still here, so try again.',
       onSuccess(athleteCount) {
         haptics.play('success');
-        showToast({ tone: 'positive', message: `${formatCount(athleteCount, 'athlete')} imported` });
+        showToast({
+          tone: 'positive',
+          message: `${formatCount(athleteCount, 'athlete')} imported`,
+        });
         onImported();
       },
     },

@@ -32,10 +32,11 @@ export type RosterPreview = {
 export function useRosterPreview(table: RosterTable): RosterPreview {
   const [columns, setColumns] = useState(() => detectColumns(table));
   const [edits, setEdits] = useState<RowEdits>({});
-  const { data: existingAthletes, isError, refetch } = useDatabaseQuery(
-    ['existingAthletes'],
-    listExistingAthletes,
-  );
+  const {
+    data: existingAthletes,
+    isError,
+    refetch,
+  } = useDatabaseQuery(['existingAthletes'], listExistingAthletes);
   const parsedRows = useMemo(() => parseRosterRows(table, columns), [table, columns]);
   const rows = useMemo(
     () => (existingAthletes ? buildPreviewRows(parsedRows, existingAthletes, edits) : null),

@@ -59,7 +59,9 @@ export function PreviewNotices({ preview, rows, onAddMasses }: PreviewNoticesPro
       <Notice
         tone="positive"
         title={`${formatCount(readyCount, 'athlete')} ready`}
-        message={skippedCount > 0 ? `${formatCount(skippedCount, 'duplicate')} skipped.` : undefined}
+        message={
+          skippedCount > 0 ? `${formatCount(skippedCount, 'duplicate')} skipped.` : undefined
+        }
       />
     );
   }

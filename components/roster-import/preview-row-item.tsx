@@ -100,7 +100,12 @@ function describeDraft(draft: AthleteDraft, { formatBodyMeasure }: Formatter): s
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: spacing.md, paddingRight: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+  },
   content: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   rowNumber: { minWidth: spacing.xl, paddingTop: spacing.xs, fontVariant: ['tabular-nums'] },
   texts: { flex: 1 },

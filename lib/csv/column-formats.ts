@@ -65,7 +65,9 @@ function detectDateOrder({ header, cells }: ColumnContent): FormatDetection {
 
   const fitsDayFirst = differing.every(({ dayFirst }) => dayFirst !== null);
   const fitsMonthFirst = differing.every(({ monthFirst }) => monthFirst !== null);
-  const fitsHeader = differing.every(({ cell }) => headerOrder && parseBirthDate(cell, headerOrder));
+  const fitsHeader = differing.every(
+    ({ cell }) => headerOrder && parseBirthDate(cell, headerOrder),
+  );
   if (fitsHeader) return { format: headerOrder };
   if (!headerOrder && fitsDayFirst !== fitsMonthFirst) {
     return { format: fitsDayFirst ? 'dayFirst' : 'monthFirst' };

@@ -27,7 +27,8 @@ const MAX_HEIGHT_M = 3;
 
 const QUANTITY_PATTERN = /^(\d+(?:[.,]\d*)?(?:e[+-]?\d+)?) ?([a-z]*|")\.?$/;
 const STONES_AND_POUNDS_PATTERN = /^(\d+) ?(?:st|stones?) ?(\d+(?:\.\d+)?) ?(?:lbs?)?$/;
-const FEET_AND_INCHES_PATTERN = /^([3-8]) ?(?:'|ft\.?|feet|-)[ -]?(\d+(?:\.\d+)?)? ?(?:"|''|in\.?)?$/;
+const FEET_AND_INCHES_PATTERN =
+  /^([3-8]) ?(?:'|ft\.?|feet|-)[ -]?(\d+(?:\.\d+)?)? ?(?:"|''|in\.?)?$/;
 const METRES_AND_CM_PATTERN = /^([12]) ?[m'] ?(\d\d)$/;
 
 export function findUnit(word: string): Unit | null {

@@ -73,7 +73,8 @@ function recognizeFields(headers: string[]): (RosterField | null)[] {
     if (lacksFirstName && PLAIN_NAME_PATTERN.test(foldText(headers[index] ?? ''))) {
       return 'firstName';
     }
-    const isAllowed = field && (fields.indexOf(field) === index || REPEATABLE_FIELDS.includes(field));
+    const isAllowed =
+      field && (fields.indexOf(field) === index || REPEATABLE_FIELDS.includes(field));
     return isAllowed ? field : null;
   });
 }

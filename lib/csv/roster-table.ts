@@ -55,5 +55,8 @@ function isUnitRow({ cells }: TableRow): boolean {
 
 function isSummaryRow({ cells }: TableRow): boolean {
   const [label = '', ...values] = cells.filter(Boolean);
-  return SUMMARY_LABEL_PATTERN.test(label.toLowerCase()) && !values.some((cell) => /[a-z]{3}/i.test(cell));
+  return (
+    SUMMARY_LABEL_PATTERN.test(label.toLowerCase()) &&
+    !values.some((cell) => /[a-z]{3}/i.test(cell))
+  );
 }
