@@ -7,9 +7,23 @@ import { radius, size, spacing, type ColorName, type Theme } from '@/constants/t
 import { useStyles } from '@/context/theme-context';
 import type { RosterPreview } from '@/hooks/use-roster-preview';
 import { getColumnTitle, type RosterColumn } from '@/lib/csv/roster-columns';
-import { FIELD_LABELS, FORMAT_LABELS } from '@/lib/csv/roster-fields';
+import { FIELD_LABELS, type ColumnFormat } from '@/lib/csv/roster-fields';
 
 const MIN_TILE_WIDTH = 130;
+
+const SHORT_FORMAT_LABELS: Record<ColumnFormat, string | null> = {
+  kg: 'kg',
+  lb: 'lb',
+  st: 'st',
+  cm: 'cm',
+  m: 'm',
+  in: 'in',
+  dayFirst: 'd/m/y',
+  monthFirst: 'm/d/y',
+  yearFirst: 'y/m/d',
+  mIsMale: null,
+  mIsFemale: 'M is mujer',
+};
 
 type ColumnSectionProps = { preview: RosterPreview };
 
@@ -57,9 +71,7 @@ export function ColumnSection({ preview }: ColumnSectionProps) {
 
 function describeReading({ field, format }: RosterColumn): string {
   if (field === null) return 'Not imported';
-  if (format === null || format === 'mIsMale') return FIELD_LABELS[field];
-  const isUnit = field === 'massKg' || field === 'heightCm';
-  return `${FIELD_LABELS[field]} · ${isUnit ? format : FORMAT_LABELS[format]}`;
+  return [FIELD_LABELS[field], format && SHORT_FORMAT_LABELS[format]].filter(Boolean).join(' · ');
 }
 
 function getReadingColor({ field, question }: RosterColumn): ColorName {

@@ -52,7 +52,7 @@ export function PreviewNotices({ preview, rows, onAddMasses }: PreviewNoticesPro
   const [missingMassCount, invalidCount] = [countRows('needsMass'), countRows('invalid')];
 
   if (skippedCount === rows.length) {
-    return <Notice title="Nothing new" message="Every athlete here is already in your roster." />;
+    return <Notice title="Nothing new" message="You already have every athlete on this list." />;
   }
   if (missingMassCount + invalidCount === 0) {
     return (

@@ -20,7 +20,7 @@ import { ROSTER_LIMIT_LABELS } from '@/lib/csv/roster-limits';
 const HINTS: { icon: IconName; text: string }[] = [
   {
     icon: 'document-text-outline',
-    text: `Excel (.xlsx), CSV or TSV, up to ${ROSTER_LIMIT_LABELS.rows} and ${ROSTER_LIMIT_LABELS.size}.`,
+    text: `Excel (.xlsx), CSV or TSV files of up to ${ROSTER_LIMIT_LABELS.rows} and ${ROSTER_LIMIT_LABELS.size}.`,
   },
   {
     icon: 'language-outline',
@@ -69,7 +69,7 @@ export function SourceStep({ loader, onClose }: SourceStepProps) {
         />
       )}
       <View style={styles.introduction}>
-        <AppText variant="heading1">Your whole squad, in one go</AppText>
+        <AppText variant="heading1">Add a whole squad</AppText>
         <AppText color="textSecondary">
           Use the spreadsheet you already have. Each athlete needs a row with a name and a body
           mass.

@@ -22,3 +22,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
+
+// Where Node's Buffer exists, @exodus/bytes delegates to the global TextDecoder, which under Expo
+// is UTF-8 only. A phone has no Buffer, so the library loads here as it does there.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual('@exodus/bytes/encoding.js');
+  } finally {
+    Object.assign(globalThis, { Buffer: nodeBuffer });
+  }
+});

@@ -17,7 +17,9 @@ type ColumnContent = { header: string; cells: string[]; hasImperialHeights: bool
 // A column whose median is beyond these limits is more plausible in pounds or inches.
 const MAX_TYPICAL_MASS_KG = 100;
 const MIN_TYPICAL_HEIGHT_CM = 100;
-const MAX_TYPICAL_HEIGHT_M = 3;
+
+/** A smaller number is a valid height in neither centimetres nor inches. */
+const MIN_HEIGHT_IN = 20;
 
 export function detectFormat(field: RosterField | null, content: ColumnContent): FormatDetection {
   if (field === 'massKg') return detectMassUnit(content);
@@ -44,7 +46,7 @@ function detectHeightUnit({ header, cells }: ColumnContent): FormatDetection {
   const headerUnit = findHeaderUnit(header, 'heightCm');
   if (headerUnit) return { format: headerUnit };
   const allNumbers = listBareNumbers(cells);
-  const numbers = allNumbers.filter((value) => value >= MAX_TYPICAL_HEIGHT_M);
+  const numbers = allNumbers.filter((value) => value >= MIN_HEIGHT_IN);
   const median = calculateMedian(numbers);
   if (median === null) return { format: allNumbers.length > 0 ? 'm' : 'cm' };
   if (median >= MIN_TYPICAL_HEIGHT_CM) return { format: 'cm' };

@@ -2,7 +2,7 @@ import type { CsvValue } from '@/lib/csv/csv-format';
 import type { SessionDetail } from '@/lib/database/sessions';
 import { SMART_GESTURES } from '@/lib/gestures';
 import { calculateIndicators, summarizeStepHeights } from '@/lib/metrics/indicators';
-import { calculateRsi, MIN_VALID_FLIGHT_MS } from '@/lib/metrics/measures';
+import { calculateEnergyJ, calculateRsi, MIN_VALID_FLIGHT_MS } from '@/lib/metrics/measures';
 import { findSuspectTrialIds, isCountedTrial } from '@/lib/metrics/trials';
 import type { Athlete, Trial } from '@/lib/records';
 import { hasReport } from '@/lib/report/smart-report';
@@ -49,7 +49,7 @@ export const TRIAL_COLUMNS: ExportColumns<TrialRow> = {
   height_cm: ({ trial }) => trial.heightCm,
   flight_ms: ({ trial }) => trial.flightMs,
   contact_ms: ({ trial }) => trial.contactMs,
-  energy_j: ({ trial }) => trial.energyJ,
+  energy_j: ({ trial, session }) => calculateEnergyJ(trial.flightMs, session.massKgAtTest),
   q_index: ({ trial }) => trial.q,
   rsi_m_per_s: ({ trial }) => calculateRsi(trial),
   counted: ({ trial }) => isCountedTrial(trial),

@@ -18,10 +18,9 @@ import {
   type ExportScope,
 } from '@/lib/database/exports';
 import type { DecimalSeparator } from '@/lib/format/decimal-separator';
-import { normalizeSearchText } from '@/lib/search-text';
+import { sanitizeFileName } from '@/lib/format/file-name';
 
 const RECORDS_PER_PAGE = 100;
-const MAX_FILE_NAME_SUBJECT_LENGTH = 40;
 
 const COLUMNS = { trials: TRIAL_COLUMNS, sessions: SESSION_COLUMNS, roster: ROSTER_COLUMNS };
 
@@ -49,12 +48,8 @@ export async function* generateCsv(
   }
 }
 
-/** "saltus-trials-nora-vidal-2027-01-11.csv" */
 export function createExportFileName(kind: ExportKind, subject: string, now = new Date()): string {
-  const words = normalizeSearchText(subject)
-    .slice(0, MAX_FILE_NAME_SUBJECT_LENGTH)
-    .match(/[a-z0-9]+/g);
-  return `${['saltus', kind, ...(words ?? []), format(now, 'yyyy-MM-dd')].join('-')}.csv`;
+  return `${sanitizeFileName(subject)} ${kind} ${format(now, 'yyyy-MM-dd')}.csv`.trim();
 }
 
 async function* generatePages(

@@ -14,6 +14,7 @@ it.each([
   ['2003-03-14', '', 'skipped'],
   [null, '2003-03-14', 'skipped'],
   ['2003-03-14', '2005-01-20', 'ready'],
+  ['2003-03-14', '2005-02-31', 'invalid'],
 ])('with an existing birth date of %s, a namesake born "%s" is %s', (birthDate, cell, expected) => {
   const existingAthlete = { searchName: 'ines nunez', birthDate };
 

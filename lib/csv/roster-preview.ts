@@ -23,8 +23,9 @@ export function buildPreviewRows(
   const firstRowNumbers = new Map<string, number>();
 
   // Two people can share a name, so only a row that is equal in every field repeats another.
-  function findDuplicateReason({ rowNumber, draft }: RosterRow): string | null {
-    if (draft.name === null) return null;
+  function findDuplicateReason({ rowNumber, draft, problems }: RosterRow): string | null {
+    // An unreadable birth date may belong to a namesake.
+    if (draft.name === null || problems.some(({ field }) => field === 'birthDate')) return null;
     if (isExisting(draft.name, draft.birthDate)) return 'Already in your roster';
     const key = JSON.stringify(draft);
     const firstRowNumber = firstRowNumbers.get(key);
