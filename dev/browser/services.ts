@@ -2,8 +2,9 @@ import { showToast } from '@/components/ui';
 import { BrowserDatePicker } from '@/dev/browser/date-picker';
 import { browserFiles, createObjectFile } from '@/dev/browser/files';
 import { createDeviceServices } from '@/lib/device/services';
+import { databaseFiles } from '@/lib/device/sqlite';
 import type { MatTransport } from '@/lib/mat/transport';
-import type { KeyValueStorage, PdfRenderer, Services } from '@/lib/services';
+import type { DatabaseFiles, KeyValueStorage, PdfRenderer, Services } from '@/lib/services';
 
 const API_URL = resolvePageUrl(process.env.EXPO_PUBLIC_API_URL, 8000);
 const PRINT_URL = resolvePageUrl(process.env.EXPO_PUBLIC_PRINT_URL, 8001);
@@ -18,6 +19,16 @@ const keychain: KeyValueStorage = {
   getItem: async (key) => localStorage.getItem(`keychain.${key}`),
   setItem: async (key, value) => localStorage.setItem(`keychain.${key}`, value),
   removeItem: async (key) => localStorage.removeItem(`keychain.${key}`),
+};
+
+/** The browser's file system has no shared memory, so WAL, as on a phone, needs an exclusive lock. */
+const browserDatabaseFiles: DatabaseFiles = {
+  ...databaseFiles,
+  async open(fileName) {
+    const driver = await databaseFiles.open(fileName);
+    await driver.execute('PRAGMA locking_mode = EXCLUSIVE');
+    return driver;
+  },
 };
 
 const pdfRenderer: PdfRenderer = {
@@ -40,6 +51,7 @@ async function describeSettingsLink(): Promise<void> {
 export function createBrowserServices(matTransport: MatTransport): Services {
   return {
     ...createDeviceServices(API_URL, matTransport),
+    databaseFiles: browserDatabaseFiles,
     secureStorage: keychain,
     files: browserFiles,
     pdfRenderer,

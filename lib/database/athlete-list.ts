@@ -9,10 +9,10 @@ import {
   ne,
   sql,
   type SQL,
-  inArray,
 } from 'drizzle-orm';
 
 import type { Reader } from '@/lib/database/database';
+import { inIds } from '@/lib/database/in-ids';
 import { athletes, sessions } from '@/lib/database/schema/records';
 import { listHeightTrends } from '@/lib/database/trends';
 import type { Athlete } from '@/lib/records';
@@ -55,10 +55,10 @@ export async function listAthleteSummaries(
 ): Promise<AthleteSummary[]> {
   const pageAthletes = await searchAthletes(reader, filter, page);
   const athleteIds = pageAthletes.map((athlete) => athlete.id);
-  const lastSessionTimes = await listLastSessionTimes(reader, athleteIds);
-  const trends = await listHeightTrends(reader, athleteIds, 'CMJ', {
-    pointLimit: SPARKLINE_POINT_COUNT,
-  });
+  const [lastSessionTimes, trends] = await Promise.all([
+    listLastSessionTimes(reader, athleteIds),
+    listHeightTrends(reader, athleteIds, 'CMJ', { pointLimit: SPARKLINE_POINT_COUNT }),
+  ]);
 
   return pageAthletes.map(({ id, name, sport, ownerId }) => ({
     id,
@@ -121,7 +121,7 @@ async function listLastSessionTimes(
   const rows = await db
     .select({ athleteId: sessions.athleteId, startedAt: max(sessions.startedAt) })
     .from(sessions)
-    .where(and(inArray(sessions.athleteId, athleteIds), eq(sessions.deleted, false)))
+    .where(and(inIds(sessions.athleteId, athleteIds), eq(sessions.deleted, false)))
     .groupBy(sessions.athleteId);
   return new Map(rows.map((row) => [row.athleteId, row.startedAt]));
 }

@@ -2,7 +2,7 @@ import type { TrendPoint } from '@/lib/charts/trend';
 import type { Reader } from '@/lib/database/database';
 import { countSessions } from '@/lib/database/session-history';
 import {
-  getHeightTrend,
+  getHeightTrendsByGesture,
   listIndicatorPoints,
   listReactiveTrends,
   type IndicatorPoint,
@@ -22,20 +22,19 @@ export async function getAthleteProgress(
   reader: Reader,
   athleteId: string,
 ): Promise<AthleteProgress> {
-  const qTrends = await listReactiveTrends(reader, [athleteId], 'q');
-  const rsiTrends = await listReactiveTrends(reader, [athleteId], 'rsi');
+  const [sessionCount, heights, qTrends, rsiTrends, indicators] = await Promise.all([
+    countSessions(reader, athleteId),
+    getHeightTrendsByGesture(reader, athleteId),
+    listReactiveTrends(reader, [athleteId], 'q'),
+    listReactiveTrends(reader, [athleteId], 'rsi'),
+    listIndicatorPoints(reader, athleteId),
+  ]);
 
   return {
-    sessionCount: await countSessions(reader, athleteId),
-    heights: {
-      SJ: await getHeightTrend(reader, athleteId, 'SJ'),
-      CMJ: await getHeightTrend(reader, athleteId, 'CMJ'),
-      CMJ_L: await getHeightTrend(reader, athleteId, 'CMJ_L'),
-      CMJ_R: await getHeightTrend(reader, athleteId, 'CMJ_R'),
-      ABK: await getHeightTrend(reader, athleteId, 'ABK'),
-    },
+    sessionCount,
+    heights,
     q: qTrends.get(athleteId) ?? [],
     rsi: rsiTrends.get(athleteId) ?? [],
-    indicators: await listIndicatorPoints(reader, athleteId),
+    indicators,
   };
 }

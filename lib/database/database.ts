@@ -8,6 +8,10 @@ import { runInTransaction } from '@/lib/database/transaction';
 import { createMutex } from '@/lib/mutex';
 import type { Unsubscribe } from '@/lib/services';
 
+// A negative cache_size is in KiB. The default of 2 MiB does not hold what one screen reads.
+const CONNECTION_SETTINGS =
+  'PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000; PRAGMA cache_size = -16384;';
+
 /** Valid only inside the `read` or `write` callback that received it. */
 export type Reader = {
   db: SqliteRemoteDatabase;
@@ -54,7 +58,7 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
   const listeners = new Set<(origin: WriteOrigin) => void>();
 
   try {
-    await driver.execute('PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000;');
+    await driver.execute(CONNECTION_SETTINGS);
     await migrateDatabase(driver, migrations);
     if ((await reader.db.$count(syncState)) === 0) {
       await reader.db.insert(syncState).values({ deviceId: createId(), lastSequence: 0 });

@@ -2,8 +2,9 @@ import { and, between, eq, inArray, isNotNull, lt, lte, sql, type SQL } from 'dr
 
 import type { TrendPoint } from '@/lib/charts/trend';
 import type { Reader } from '@/lib/database/database';
+import { inIds } from '@/lib/database/in-ids';
 import { reports, sessions, trials } from '@/lib/database/schema/records';
-import type { SmartGesture } from '@/lib/gestures';
+import { SMART_GESTURES, type SmartGesture } from '@/lib/gestures';
 import { MAX_VALID_FLIGHT_MS, MIN_VALID_FLIGHT_MS } from '@/lib/metrics/measures';
 import { getGroupKey, getGroupName } from '@/lib/metrics/trials';
 import type { Indicators } from '@/lib/records';
@@ -82,6 +83,41 @@ export async function getHeightTrend(
   return trends.get(athleteId) ?? [];
 }
 
+/** `getHeightTrend` of every Smart gesture, in one statement. */
+export async function getHeightTrendsByGesture(
+  { db }: Reader,
+  athleteId: string,
+): Promise<Record<SmartGesture, TrendPoint[]>> {
+  const rows = await db
+    .select({
+      gesture: trials.gesture,
+      sessionId: trials.sessionId,
+      startedAt: sessions.startedAt,
+      value: sql<number>`max(${trials.heightCm})`,
+    })
+    .from(trials)
+    .innerJoin(sessions, eq(sessions.id, trials.sessionId))
+    .where(
+      and(
+        filterCountedTrials([athleteId]),
+        inArray(trials.gesture, SMART_GESTURES),
+        filterSessions(),
+      ),
+    )
+    .groupBy(trials.gesture, trials.sessionId)
+    .orderBy(sessions.startedAt, trials.sessionId);
+
+  const trends: Record<SmartGesture, TrendPoint[]> = {
+    SJ: [],
+    CMJ: [],
+    CMJ_L: [],
+    CMJ_R: [],
+    ABK: [],
+  };
+  for (const { gesture, ...point } of rows) trends[gesture as SmartGesture].push(point);
+  return trends;
+}
+
 /** The session mean of `measure` per label, by athlete id, the most recently tested label first. */
 export async function listReactiveTrends(
   { db }: Reader,
@@ -152,7 +188,7 @@ export function listIndicatorPoints({ db }: Reader, athleteId: string): Promise<
 /** The SQL form of `isCountedTrial`. */
 function filterCountedTrials(athleteIds: readonly string[]): SQL | undefined {
   return and(
-    inArray(trials.athleteId, athleteIds),
+    inIds(trials.athleteId, athleteIds),
     eq(trials.discarded, false),
     between(trials.flightMs, MIN_VALID_FLIGHT_MS, MAX_VALID_FLIGHT_MS),
   );

@@ -1,7 +1,10 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlDriver, SqlValue } from '@/lib/database/driver';
+import { createStatementCache } from '@/lib/database/statement-cache';
 import type { DatabaseFiles } from '@/lib/services';
+
+const CACHED_STATEMENT_COUNT = 64;
 
 export const databaseFiles: DatabaseFiles = {
   open: async (fileName) => createDriver(await openDatabaseAsync(fileName)),
@@ -9,19 +12,22 @@ export const databaseFiles: DatabaseFiles = {
 };
 
 function createDriver(connection: SQLiteDatabase): SqlDriver {
+  const statements = createStatementCache(
+    (statement) => connection.prepareAsync(statement),
+    CACHED_STATEMENT_COUNT,
+  );
+
   return {
-    execute: (statements) => connection.execAsync(statements),
-    async query(statement, parameters) {
-      const prepared = await connection.prepareAsync(statement);
-      try {
+    execute: (statement) => connection.execAsync(statement),
+    query: (statement, parameters) =>
+      statements.run(statement, async (prepared) => {
         const result =
           await prepared.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        // After a failed statement, finalizing rejects too and would hide the statement's error.
-        await prepared.finalizeAsync().catch(() => undefined);
-      }
+        return result.getAllAsync();
+      }),
+    async close() {
+      await statements.clear();
+      await connection.closeAsync();
     },
-    close: () => connection.closeAsync(),
   };
 }
