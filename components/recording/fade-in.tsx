@@ -1,24 +1,20 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { durationMs } from '@/constants/theme';
 
+const KEYFRAMES = { from: { opacity: 0 }, to: { opacity: 1 } };
+
 type FadeInProps = { children?: ReactNode; duration?: number; style?: StyleProp<ViewStyle> };
 
-/** Fades in when it mounts. `withTiming` skips the animation under Reduce Motion. */
+/** Fades in when it mounts. A keyframe animation runs no JavaScript per frame. */
 export function FadeIn({ children, duration = durationMs.enter, style }: FadeInProps) {
-  const opacity = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const animation = !useReducedMotion() && {
+    animationName: KEYFRAMES,
+    animationDuration: duration,
+    animationTimingFunction: 'ease-out' as const,
+  };
 
-  useEffect(() => {
-    opacity.set(withTiming(1, { duration, easing: Easing.out(Easing.quad) }));
-  }, [opacity, duration]);
-
-  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[style, animation]}>{children}</Animated.View>;
 }

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TrialTableHeader } from '@/components/recording/trial-cells';
 import { TrialRow } from '@/components/recording/trial-row';
-import { AppText, PanelRow } from '@/components/ui';
+import { AppText, PanelRow, VirtualList } from '@/components/ui';
 import { spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
 import { useTrialDiscard } from '@/hooks/use-trial-discard';
@@ -54,7 +53,7 @@ export const LiveTrialTable = memo(function LiveTrialTable({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}

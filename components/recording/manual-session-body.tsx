@@ -1,6 +1,5 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { GestureField } from '@/components/recording/gesture-field';
 import { JumpReadout } from '@/components/recording/jump-readout';
@@ -9,15 +8,15 @@ import { RecordingStatus } from '@/components/recording/recording-status';
 import { SetPanel } from '@/components/recording/set-panel';
 import { spacing } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
+import { useSavedRecorderState } from '@/hooks/use-saved-recorder-state';
 import type { Recorder } from '@/lib/recording/recorder';
 
 type ManualSessionBodyProps = { recorder: Recorder; onEditGesture: () => void };
 
 export function ManualSessionBody({ recorder, onEditGesture }: ManualSessionBodyProps) {
   const isSplit = useLayout() === 'split';
-  // The readout subscribes by itself and paints first. The bars and the table follow in a render
-  // that the next landing can interrupt.
-  const state = useDeferredValue(useStore(recorder.store));
+  // The readout subscribes by itself and paints first.
+  const state = useSavedRecorderState(recorder);
 
   const liveSections = useMemo(
     () => (

@@ -36,3 +36,4 @@ export { TextField } from './text-field';
 export { hideActionToast, showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
 export { useBottomInset } from './use-bottom-inset';
+export { VirtualList } from './virtual-list';
