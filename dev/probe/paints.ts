@@ -1,5 +1,10 @@
 const PAINT_TIMEOUT_MS = 120_000;
 
+/** Chromium's task scheduler, which TypeScript's DOM library lacks. */
+declare const scheduler: {
+  postTask(task: () => void, options: { priority: 'user-blocking' }): Promise<void>;
+};
+
 /**
  * Calls `inspect` in each frame that follows a DOM change, and then `listener` with its result and
  * the time at which the main thread finished that frame. Returns a function that stops both.
@@ -13,10 +18,10 @@ export function observePaints<Result>(
   function handleFrame() {
     frameId = undefined;
     const result = inspect();
-    // A message posted from an animation frame arrives after that frame's layout and paint.
-    const channel = new MessageChannel();
-    channel.port1.onmessage = () => listener(result, performance.now());
-    channel.port2.postMessage(null);
+    // This task runs after the frame's layout and paint, and before the app's waiting tasks.
+    void scheduler.postTask(() => listener(result, performance.now()), {
+      priority: 'user-blocking',
+    });
   }
 
   const observer = new MutationObserver(() => {
