@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDatabase } from '@/context/database-context';
+import { useEnabledOnFocus } from '@/hooks/use-enabled-on-focus';
 import type { Reader } from '@/lib/database/database';
 
 type DatabaseQueryOptions = {
@@ -22,7 +22,7 @@ export function useDatabaseQuery<Result>(
   return useQuery({
     queryKey,
     queryFn: () => database.read(query),
-    enabled: useIsFocused(),
+    enabled: useEnabledOnFocus(),
     placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
   });
 }

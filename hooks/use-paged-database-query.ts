@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useDatabase } from '@/context/database-context';
+import { useEnabledOnFocus } from '@/hooks/use-enabled-on-focus';
 import type { Page } from '@/lib/database/athlete-list';
 import type { Reader } from '@/lib/database/database';
 
@@ -34,7 +34,7 @@ export function usePagedDatabaseQuery<Row>(
     getNextPageParam: (rows, _pages, offset) =>
       rows.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
     select: joinPages<Row>,
-    enabled: useIsFocused(),
+    enabled: useEnabledOnFocus(),
     placeholderData: keepPreviousData,
   });
 

@@ -19,10 +19,17 @@ export function AthleteDetail({ athlete, onBack }: AthleteDetailProps) {
   const isOwner = useIsOwner(athlete);
   const bottomInset = useBottomInset();
   const [openSheet, setOpenSheet] = useState<'share' | 'newSession' | null>(null);
+  // The share form costs nothing until it is opened, and then stays mounted to keep typed text.
+  const [hasOpenedShare, setHasOpenedShare] = useState(false);
   const hasActionBar = isOwner && !isWide;
 
   const openNewSession = () => setOpenSheet('newSession');
   const closeSheet = () => setOpenSheet(null);
+
+  function openShare() {
+    setHasOpenedShare(true);
+    setOpenSheet('share');
+  }
 
   return (
     <>
@@ -31,7 +38,7 @@ export function AthleteDetail({ athlete, onBack }: AthleteDetailProps) {
           athlete={athlete}
           isWide={isWide}
           onBack={onBack}
-          onShare={() => setOpenSheet('share')}
+          onShare={openShare}
           onNewSession={openNewSession}
         />
         <AthleteHistory
@@ -52,7 +59,9 @@ export function AthleteDetail({ athlete, onBack }: AthleteDetailProps) {
             isVisible={openSheet === 'newSession'}
             onClose={closeSheet}
           />
-          <ShareSheet athlete={athlete} isVisible={openSheet === 'share'} onClose={closeSheet} />
+          {hasOpenedShare && (
+            <ShareSheet athlete={athlete} isVisible={openSheet === 'share'} onClose={closeSheet} />
+          )}
         </>
       )}
     </>

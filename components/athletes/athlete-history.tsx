@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +15,7 @@ import {
   Notice,
   Pictogram,
   SectionHeader,
+  VirtualList,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
@@ -65,7 +65,7 @@ export function AthleteHistory({ athlete, isWide, bottomInset }: AthleteHistoryP
   const latestReport = progress.indicators.at(-1);
 
   return (
-    <FlashList
+    <VirtualList
       data={history.rows}
       keyExtractor={(session) => session.id}
       renderItem={({ item, index }) => (

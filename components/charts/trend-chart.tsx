@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
@@ -34,6 +34,9 @@ export function TrendChart({ chart, height, selectedSessionId, onSelectSession }
   const { colors, tones } = useTheme();
   const formatter = useFormatter();
   const [width, setWidth] = useState(0);
+  const viewRef = useRef<View>(null);
+  // Unlike `onLayout`, this gives the width before the first frame, which would lack the drawing.
+  useLayoutEffect(() => setWidth(viewRef.current?.getBoundingClientRect().width ?? 0), []);
   const fontSize =
     typography.footnote.fontSize * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
@@ -65,6 +68,7 @@ export function TrendChart({ chart, height, selectedSessionId, onSelectSession }
 
   return (
     <View
+      ref={viewRef}
       accessible
       role="img"
       aria-label={describeChart(chart, formatter)}

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TrialTableHeader } from '@/components/recording/trial-cells';
 import { TrialRow } from '@/components/recording/trial-row';
 import { TrialStatistics } from '@/components/results/trial-statistics';
-import { AppText, PanelRow, SectionHeader } from '@/components/ui';
+import { AppText, PanelRow, SectionHeader, VirtualList } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCorrectTrial } from '@/hooks/use-session-corrections';
 import type { Trial } from '@/lib/records';
@@ -66,7 +65,7 @@ export function TrialList({ trials, isCorrectable, header }: TrialListProps) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

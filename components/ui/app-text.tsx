@@ -1,12 +1,12 @@
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { typography, type ColorName, type TextVariant } from '@/constants/theme';
-import { useTheme } from '@/context/theme-context';
+import { typography, type ColorName, type TextVariant, type Theme } from '@/constants/theme';
+import { useStyles } from '@/context/theme-context';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
-  align?: TextStyle['textAlign'];
+  align?: keyof typeof alignStyles;
 };
 
 export function AppText({
@@ -16,12 +16,26 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useStyles(createColorStyles);
 
   return (
     <Text
       {...textProps}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
     />
   );
 }
+
+// A screen has hundreds of texts, so each style is created once.
+const variantStyles = StyleSheet.create(typography);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const createColorStyles = ({ colors }: Theme) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+  ) as Record<ColorName, TextStyle>;

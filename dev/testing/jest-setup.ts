@@ -1,7 +1,11 @@
 import { configure } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// The preset's mock of `View` lacks this method. A view has no size until a test fires `layout`.
+Object.assign(View.prototype, { getBoundingClientRect: () => ({ width: 0, height: 0 }) });
 
 // `findBy` waits for real SQL, which exceeds the default of one second on a loaded CI machine.
 configure({ asyncUtilTimeout: 10_000 });

@@ -6,6 +6,9 @@ export const MISSING_VALUE = '–';
 const MINUS_SIGN = '−';
 const MM_PER_CM = 10;
 
+// Constructing an Intl.NumberFormat is slow on Hermes, and every row of a list has a formatter.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
 type FormatValue = (value: number | null) => string;
 
 /** Formats numbers for display. Results have no unit unless the name says so; null is "–". */
@@ -37,25 +40,10 @@ export type Formatter = {
 export type FormatterOptions = { locale: string; heightUnit: HeightUnit };
 
 export function createFormatter({ locale, heightUnit }: FormatterOptions): Formatter {
-  // Constructing an Intl.NumberFormat is slow on Hermes, and a table formats hundreds of cells.
-  const numberFormats = new Map<number, Intl.NumberFormat>();
-
-  function getNumberFormat(decimalCount: number): Intl.NumberFormat {
-    const numberFormat =
-      numberFormats.get(decimalCount) ??
-      new Intl.NumberFormat(locale, {
-        minimumFractionDigits: decimalCount,
-        maximumFractionDigits: decimalCount,
-        useGrouping: false,
-      });
-    numberFormats.set(decimalCount, numberFormat);
-    return numberFormat;
-  }
-
   function formatNumber(value: number | null, decimalCount: number): string {
     if (value === null) return MISSING_VALUE;
     const rounded = roundToDecimals(value, decimalCount);
-    const digits = getNumberFormat(decimalCount).format(Math.abs(rounded));
+    const digits = getNumberFormat(locale, decimalCount).format(Math.abs(rounded));
     return rounded < 0 ? `${MINUS_SIGN}${digits}` : digits;
   }
 
@@ -90,6 +78,19 @@ export function createFormatter({ locale, heightUnit }: FormatterOptions): Forma
     formatBodyMeasure: (value) => formatNumber(value, countShortDecimals(value)),
     formatNumber,
   };
+}
+
+function getNumberFormat(locale: string, decimalCount: number): Intl.NumberFormat {
+  const key = `${locale}/${decimalCount}`;
+  const numberFormat =
+    numberFormats.get(key) ??
+    new Intl.NumberFormat(locale, {
+      minimumFractionDigits: decimalCount,
+      maximumFractionDigits: decimalCount,
+      useGrouping: false,
+    });
+  numberFormats.set(key, numberFormat);
+  return numberFormat;
 }
 
 /** One decimal, or none when it would be zero. */
