@@ -4,7 +4,8 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { ActionButton, BottomSheet, FormTextField } from '@/components/ui';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useServices } from '@/context/services-context';
+import { formatDecimalInput } from '@/lib/athletes/athlete-input';
 import { massFieldSchema } from '@/lib/athletes/athlete-schema';
 import type { NewTeamTest } from '@/lib/database/team-tests';
 import type { TeamMember } from '@/lib/database/teams';
@@ -22,13 +23,13 @@ type WeighInSheetProps = {
 
 /** Asks for every body mass before the test, so that no question interrupts a recording. */
 export function WeighInSheet({ members, isBusy, onSubmit, onClose }: WeighInSheetProps) {
-  const formatter = useFormatter();
+  const { locale } = useServices();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       participants: members.map(({ id, massKg }) => ({
         athleteId: id,
-        massKg: formatter.formatBodyMeasure(massKg),
+        massKg: formatDecimalInput(massKg, locale),
       })),
     },
   });
