@@ -7,7 +7,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from saltus.api import create_api
 from saltus.config import get_settings
 from saltus.logs import configure_logging
-from saltus.middleware import BodyLimitMiddleware, UnhandledErrorMiddleware
+from saltus.middleware import BodyLimitMiddleware, NoStoreMiddleware, UnhandledErrorMiddleware
 
 GC_ALLOCATION_THRESHOLD = 50_000
 
@@ -17,6 +17,7 @@ configure_logging(settings.log_level)
 app = create_api()
 app.add_middleware(BodyLimitMiddleware)
 app.add_middleware(UnhandledErrorMiddleware)
+app.add_middleware(NoStoreMiddleware)
 app.add_middleware(
     CORSMiddleware,
     allow_origins=settings.cors_origins,

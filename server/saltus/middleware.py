@@ -3,7 +3,7 @@ import re
 from collections import deque
 
 from fastapi import status
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from saltus.error_handlers import build_error_response
@@ -55,6 +55,21 @@ async def read_body_messages(scope: Scope, receive: Receive, limit_mb: int) -> d
         messages.append(await receive())
         received_bytes += len(messages[-1].get("body", b""))
     raise TooLargeError(f"The request body exceeds the limit of {limit_mb} MB.")
+
+
+class NoStoreMiddleware:
+    """Keeps responses out of a phone's HTTP cache, where health data would outlive a sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_message(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+            await send(message)
+
+        await self.app(scope, receive, send_message)
 
 
 class UnhandledErrorMiddleware:

@@ -69,9 +69,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("type = 'share'"),
     )
     op.create_index(
-        op.f("ix_records_owner_id_athlete_id_changed_at"),
+        op.f("ix_records_athlete_id_changed_at"),
         "records",
-        ["owner_id", "athlete_id", "changed_at"],
+        ["athlete_id", "changed_at"],
         unique=False,
     )
     op.create_index(
@@ -179,7 +179,7 @@ def downgrade() -> None:
     op.drop_table("grants")
     op.drop_table("sync_clock")
     op.drop_index(op.f("ix_records_owner_id_changed_at"), table_name="records")
-    op.drop_index(op.f("ix_records_owner_id_athlete_id_changed_at"), table_name="records")
+    op.drop_index(op.f("ix_records_athlete_id_changed_at"), table_name="records")
     op.drop_index(
         "ix_records_colleague_email",
         table_name="records",

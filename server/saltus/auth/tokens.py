@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 
 import jwt
-from sqlalchemy import delete, func, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from saltus.auth.models import Account, RefreshToken
@@ -14,6 +14,9 @@ from saltus.errors import UnauthorizedError
 
 JWT_ALGORITHM = "HS256"
 REFRESH_TOKEN_IDLE_TIMEOUT = timedelta(days=90)
+
+# Every request runs it, and `Session.get` would build the statement each time.
+SELECT_ACCOUNT = select(Account).where(Account.id == bindparam("account_id"))
 
 
 class InvalidTokenError(UnauthorizedError):
@@ -60,7 +63,7 @@ def authenticate_access_token(access_token: str) -> Account:
 
 
 def get_token_account(db: Session, claims: TokenClaims) -> Account:
-    account = db.get(Account, claims.account_id)
+    account = db.scalar(SELECT_ACCOUNT, {"account_id": claims.account_id})
     if account is None or account.token_version != claims.token_version:
         raise InvalidTokenError
     return account

@@ -25,7 +25,8 @@ def match_colleague_email(email: str) -> ColumnElement[bool]:
 
 
 def list_live_shares(db: Session, *conditions: ColumnElement[bool]) -> list[Share]:
-    query = select(Record.content).where(Record.type == "share", *conditions)
+    # With the type as a bound parameter, a cached plan could not use the partial index.
+    query = select(Record.content).where(Record.type == literal_column("'share'"), *conditions)
     shares = [Share.model_validate(content) for content in db.scalars(query) if content]
     return [share for share in shares if share.status != "revoked"]
 
@@ -70,7 +71,7 @@ def insert_share(db: Session, owner: Account, pushed: ShareInput) -> Content | N
     )
     if share.status == "revoked":
         return write_share(db, share)
-    is_same_athlete = and_(Record.owner_id == owner.id, Record.athlete_id == share.athlete_id)
+    is_same_athlete = Record.athlete_id == share.athlete_id
     if list_live_shares(db, is_same_athlete, match_colleague_email(share.colleague_email)):
         # Without a tombstone, a retry after the first share is revoked would grant access again.
         return write_share(db, share, is_tombstone=True)

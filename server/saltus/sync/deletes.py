@@ -17,8 +17,9 @@ TARGETS = """
 """
 
 # The target itself, its descendants and their conflicts. An athlete's `session_id` is NULL.
+# `IS TRUE` makes the planner use the index on the athlete, not the one on the owner.
 IS_IN_SUBTREE = """
-    records.owner_id = :owner_id
+    (records.owner_id = :owner_id) IS TRUE
     AND records.athlete_id = target.athlete_id
     AND (target.session_id IS NULL OR records.session_id = target.session_id)
     AND records.content IS NOT NULL

@@ -29,7 +29,7 @@ class Record(Base):
     __tablename__ = "records"
     __table_args__ = (
         Index(None, "owner_id", "changed_at"),
-        Index(None, "owner_id", "athlete_id", "changed_at"),
+        Index(None, "athlete_id", "changed_at"),
         Index(
             "ix_records_colleague_email",
             text("(content ->> 'colleagueEmail')"),

@@ -11,10 +11,11 @@ from saltus.schemas import MIN_TIMESTAMP
 # one page before they are combined, which keeps the cost of a page independent of what follows.
 FIRST_PAGE = "ORDER BY visible_at FETCH FIRST (:limit) ROWS WITH TIES"
 
-IS_SHARED = """
-    grants.colleague_id = :account_id
-    AND grants.owner_id = records.owner_id
-    AND grants.athlete_id = records.athlete_id
+# `IS TRUE` keeps the planner from using an index for a condition. With stale statistics, it would
+# otherwise search all of an account's rows for those of one athlete.
+IS_COVERED_BY_GRANT = """
+    grants.athlete_id = records.athlete_id
+    AND (grants.owner_id = records.owner_id) IS TRUE
     AND records.type NOT IN ('share', 'conflict')
 """
 
@@ -28,8 +29,10 @@ OWN_RECORDS = f"""
 # Records older than a grant become visible at the time of the grant.
 SHARED_HISTORY = f"""
     SELECT grants.granted_at AS visible_at, type, id, content
-    FROM grants JOIN records ON {IS_SHARED}
-    WHERE grants.granted_at > :since AND records.changed_at <= grants.granted_at
+    FROM grants JOIN records ON {IS_COVERED_BY_GRANT}
+    WHERE grants.colleague_id = :account_id
+      AND grants.granted_at > :since
+      AND records.changed_at <= grants.granted_at
     {FIRST_PAGE}
 """
 
@@ -42,10 +45,13 @@ SHARED_CHANGES = f"""
         GROUP BY owner_id
     ) AS owners, LATERAL (
         SELECT records.changed_at AS visible_at, type, id, content
-        FROM records JOIN grants ON {IS_SHARED}
+        FROM records
         WHERE records.owner_id = owners.owner_id
           AND records.changed_at > greatest(:since, owners.first_granted_at)
-          AND records.changed_at > grants.granted_at
+          AND records.changed_at > (
+              SELECT granted_at FROM grants
+              WHERE {IS_COVERED_BY_GRANT} AND (grants.colleague_id = :account_id) IS TRUE
+          )
         {FIRST_PAGE}
     ) AS changes
 """

@@ -16,9 +16,9 @@ BASE_URL = make_url(os.environ.get("DATABASE_URL") or "postgresql+psycopg:///sal
 class Database:
     """Runs SQL on its own connections, apart from the server's pool."""
 
-    def __init__(self, name):
+    def __init__(self, name, base_url=BASE_URL):
         self.name = name
-        url = BASE_URL.set(drivername="postgresql+psycopg", database=name)
+        url = base_url.set(drivername="postgresql+psycopg", database=name)
         self.url = url.render_as_string(hide_password=False)
         self.engine = create_engine(url, poolclass=NullPool)
 
@@ -26,6 +26,10 @@ class Database:
         with self.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
             result = connection.execute(text(statement), parameters)
             return result.all() if result.returns_rows else []
+
+    def migrate(self):
+        with patch.dict(os.environ, DATABASE_URL=self.url):
+            command.upgrade(ALEMBIC_CONFIG, "head")
 
     def count_rows(self, table, **columns):
         condition = " AND ".join(f"{name} = :{name}" for name in columns) or "true"
@@ -64,8 +68,7 @@ def create_migrated_database():
     database = Database(f"saltus_test_{uuid4().hex}")
     maintenance_database.execute(f"CREATE DATABASE {database.name}")
     try:
-        with patch.dict(os.environ, DATABASE_URL=database.url):
-            command.upgrade(ALEMBIC_CONFIG, "head")
+        database.migrate()
         yield database
     finally:
         database.terminate_connections()

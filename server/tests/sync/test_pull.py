@@ -80,3 +80,7 @@ def test_pull_does_not_skip_a_transaction_that_commits_late(owner, tablet, datab
         slow_session.commit()
 
     assert list_ids(page_before_commit, tablet.pull()) == [slow_athlete["id"], fast_athlete["id"]]
+
+
+def test_page_may_not_be_cached(owner):
+    assert owner.request("GET", "/sync").headers["Cache-Control"] == "no-store"
