@@ -63,8 +63,10 @@ export function listWaitingEntries(
     .limit(limit);
 }
 
-export async function hasWaitingEntry(reader: Reader): Promise<boolean> {
-  return (await listWaitingEntries(reader, 1)).length > 0;
+export async function hasWaitingEntry({ driver }: Reader): Promise<boolean> {
+  // Every step of a sync asks, and building the query with Drizzle takes longer than running it.
+  const statement = 'select 1 from upload_queue where rejection_reason is null limit 1';
+  return (await driver.query(statement, [])).length > 0;
 }
 
 /** A session and its report share an id, so the caller also compares `recordType`. */
