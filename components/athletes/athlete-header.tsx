@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { ExportButton } from '@/components/export/export-button';
 import { ActionButton, AppText, Badge, IconButton, StackHeader } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -29,6 +30,9 @@ export function AthleteHeader({
   const navigation = useNavigation();
   const formatter = useFormatter();
   const isOwner = useIsOwner(athlete);
+  const exportButton = (
+    <ExportButton scope={{ kind: 'athlete', athleteId: athlete.id }} subtitle={athlete.name} />
+  );
   const editButton = (
     <IconButton
       icon="create-outline"
@@ -48,16 +52,19 @@ export function AthleteHeader({
           subtitle={joinParts(subtitleParts)}
           onBack={onBack}
           actions={
-            isOwner && (
-              <>
-                <IconButton
-                  icon="person-add-outline"
-                  label="Share with colleague"
-                  onPress={onShare}
-                />
-                {editButton}
-              </>
-            )
+            <>
+              {exportButton}
+              {isOwner && (
+                <>
+                  <IconButton
+                    icon="person-add-outline"
+                    label="Share with colleague"
+                    onPress={onShare}
+                  />
+                  {editButton}
+                </>
+              )}
+            </>
           }
         />
       </View>
@@ -87,6 +94,7 @@ export function AthleteHeader({
           {formatProfileLine(athlete, formatter)}
         </AppText>
       </View>
+      {exportButton}
       {isOwner && (
         <View style={styles.row}>
           {editButton}

@@ -24,7 +24,11 @@ export function ExampleSheet() {
       isPadded={false}
     >
       {ROWS.map((cells, rowIndex) => (
-        <View key={rowIndex} style={[styles.row, rowIndex === 0 ? styles.header : styles.body]}>
+        <View
+          key={rowIndex}
+          aria-hidden
+          style={[styles.row, rowIndex === 0 ? styles.header : styles.body]}
+        >
           {cells.map((cell, columnIndex) => (
             <View
               key={columnIndex}

@@ -73,3 +73,9 @@ test('exporting', async ({ device, page, captureScreen }) => {
   await page.getByRole('button', { name: /^Export everything/ }).click();
   await captureScreen('export');
 });
+
+test('exporting an athlete', async ({ page, captureScreen }) => {
+  await getAthleteRow(page, 'Alba Ferrer').click();
+  await getButton(page, 'Export').click();
+  await captureScreen('export-athlete');
+});
