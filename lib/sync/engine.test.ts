@@ -1,7 +1,7 @@
 import { createTestDevice, TEST_LOGIN } from '@/dev/testing/render-app';
 import { TEST_ASSESSOR_ID } from '@/dev/testing/builders';
 import { addAthlete, readSummary } from '@/dev/testing/sync-steps';
-import { createSyncApi } from '@/lib/api/sync';
+import { createSyncApi, type SyncApi } from '@/lib/api/sync';
 import { loadAuth } from '@/lib/auth/auth';
 import { createSyncEngine } from '@/lib/sync/engine';
 
@@ -11,7 +11,7 @@ afterEach(() => {
 });
 
 /** An engine that has completed its first sync. Backoff delays are the shortest possible. */
-async function startEngine() {
+async function startEngine(wrapApi = (api: SyncApi) => api) {
   const device = await createTestDevice();
   const { database, server } = device;
   const auth = await loadAuth(device.services);
@@ -21,7 +21,7 @@ async function startEngine() {
   const live = { reconnect: jest.fn(), close: jest.fn(), announceChange: () => {} };
   const engine = createSyncEngine({
     database,
-    api: createSyncApi(auth.createConnection(TEST_ASSESSOR_ID).client),
+    api: wrapApi(createSyncApi(auth.createConnection(TEST_ASSESSOR_ID).client)),
     openLiveUpdates: (onChange) => Object.assign(live, { announceChange: onChange }),
   });
   engine.start();
@@ -93,6 +93,56 @@ describe('triggers', () => {
     await syncs;
 
     expect([requestCountInFlight, server.requestLog.length]).toEqual([1, 2]);
+  });
+});
+
+describe('a long download', () => {
+  const PAGE_DELAY_MS = 100;
+
+  function makeDownloadEndless(api: SyncApi): SyncApi {
+    return {
+      ...api,
+      async pull(query, signal) {
+        await new Promise((resolve) => setTimeout(resolve, PAGE_DELAY_MS));
+        return { ...(await api.pull(query, signal)), hasMore: true };
+      },
+    };
+  }
+
+  async function startPausedDownload() {
+    const started = await startEngine(makeDownloadEndless);
+    await addAthlete(started.device);
+    await jest.advanceTimersByTimeAsync(PAGE_DELAY_MS);
+    started.server.requestLog.length = 0;
+    return started;
+  }
+
+  it('pauses during a hop series', async () => {
+    const { device, server } = await startPausedDownload();
+
+    for (let hopCount = 0; hopCount < 20; hopCount += 1) {
+      await addAthlete(device);
+      await jest.advanceTimersByTimeAsync(700);
+    }
+
+    expect(server.requestLog).toEqual([]);
+  });
+
+  it('continues after the series has been sent', async () => {
+    const { server } = await startPausedDownload();
+
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(server.requestLog.join()).toContain('POST /sync/push,GET /sync');
+  });
+
+  it('does not delay a stop while it is paused', async () => {
+    const { engine } = await startPausedDownload();
+
+    void engine.stop();
+    await jest.advanceTimersByTimeAsync(PAGE_DELAY_MS);
+
+    expect(engine.store.getState().isSyncing).toBe(false);
   });
 });
 

@@ -6,6 +6,7 @@ import type { Database, WriteOrigin } from '@/lib/database/database';
 import { getSyncState } from '@/lib/database/sync-state';
 import { calculateBackoffMs } from '@/lib/sync/backoff';
 import type { LiveUpdates } from '@/lib/sync/live-updates';
+import { createPausableDownload } from '@/lib/sync/pausable-download';
 import { synchronize, type SyncProgress } from '@/lib/sync/synchronize';
 
 // Longer than the interval between hops, so that a series is sent after its last landing.
@@ -41,7 +42,8 @@ type SyncEngineOptions = {
 
 /** Decides when to sync, and runs one sync at a time. */
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
-  const { database, api, openLiveUpdates } = options;
+  const { database, openLiveUpdates } = options;
+  const download = createPausableDownload(options.api);
   const store = createStore<SyncStatus>(() => ({
     isSyncing: false,
     progress: null,
@@ -60,9 +62,16 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     timer = setTimeout(requestSync, delayMs);
   }
 
+  function endDebounce() {
+    firstUnsentWriteMs = undefined;
+    clearTimeout(timer);
+    download.resume();
+  }
+
   function requestSync(): Promise<void> {
     if (!started) return Promise.resolve();
     isSyncRequested = true;
+    endDebounce();
     currentRun ??= runRequestedSyncs();
     return currentRun;
   }
@@ -71,8 +80,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     store.setState({ isSyncing: true });
     while (started && isSyncRequested) {
       isSyncRequested = false;
-      firstUnsentWriteMs = undefined;
-      clearTimeout(timer);
+      endDebounce();
       await attemptSync(started.controller.signal);
     }
     currentRun = undefined;
@@ -82,7 +90,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   async function attemptSync(signal: AbortSignal) {
     try {
       if (store.getState().lastSyncedAt === null) await loadLastSyncedAt();
-      await synchronize({ database, api, signal }, (progress) =>
+      await synchronize({ database, api: download.api, signal }, (progress) =>
         store.setState({ progress, failure: null }),
       );
       await loadLastSyncedAt();
@@ -114,6 +122,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     firstUnsentWriteMs ??= performance.now();
     const remainingMs = firstUnsentWriteMs + MAX_WRITE_DELAY_MS - performance.now();
     scheduleSync(Math.min(WRITE_DEBOUNCE_MS, remainingMs));
+    download.pause();
   }
 
   function handleRemoteChange() {
@@ -137,7 +146,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       started?.live.close();
       started?.unsubscribe();
       started = undefined;
-      clearTimeout(timer);
+      endDebounce();
       await currentRun;
     },
     syncNow() {
