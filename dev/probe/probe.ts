@@ -20,6 +20,10 @@ export type Probe = {
   measureTap(xpath: string): Promise<number>;
   /** From the next key press until the screen has stopped changing. */
   measureKeystroke(): Promise<number>;
+  /** From the next choice of a file until `xpath` is painted. */
+  measureFileChoice(xpath: string): Promise<number>;
+  /** The returned object follows the tasks of over 50 ms that the main thread runs from now on. */
+  observeLongTasks(): { longestMs: number };
   measureLandings(plan: LandingPlan): Promise<LandingSample[]>;
 };
 
@@ -56,6 +60,8 @@ export function createProbe(
       measureStart: waitForContent,
       measureTap: (xpath) => measureEvent('pointerup', () => waitForContent(xpath)),
       measureKeystroke: () => measureEvent('keydown', () => waitForLastPaint(SETTLE_MS)),
+      measureFileChoice: (xpath) => measureEvent('change', () => waitForContent(xpath)),
+      observeLongTasks,
       measureLandings: (plan) => measureLandings(athlete, commitTimesMs, plan),
     },
   };
@@ -68,6 +74,14 @@ function measureEvent(type: string, waitForEndTime: () => Promise<number>): Prom
     }
     addEventListener(type, handleEvent, { capture: true, once: true });
   });
+}
+
+function observeLongTasks(): { longestMs: number } {
+  const tasks = { longestMs: 0 };
+  new PerformanceObserver((list) => {
+    tasks.longestMs = Math.max(tasks.longestMs, ...list.getEntries().map((task) => task.duration));
+  }).observe({ type: 'longtask' });
+  return tasks;
 }
 
 async function importDatabase(fileName: string, url: string): Promise<void> {
