@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressDialogButton } from '@/dev/testing/account-steps';
+import { emitAppState } from '@/dev/testing/app-state';
 import { sendJumps } from '@/dev/testing/recording';
 import { setWritesRefused } from '@/dev/testing/refuse-writes';
 import { renderApp } from '@/dev/testing/render-app';
@@ -12,6 +13,7 @@ import {
   renderTeamTest,
 } from '@/dev/testing/team';
 import { storeCmjHistory } from '@/dev/testing/team-database';
+import { deleteAthlete } from '@/lib/database/athletes';
 
 /** Alba jumps and is still on the mat when Bea is called. They change places in 700 ms. */
 async function swapAthletesAfterNext() {
@@ -160,6 +162,15 @@ it('resumes from the Athletes tab after a restart', async () => {
   await renderApp(device);
 
   await pressButton('Resume');
+
+  expect(await findCurrentAthlete('Bea')).toBeOnTheScreen();
+});
+
+it('moves on when a sync finds the current athlete deleted', async () => {
+  const device = await openTeamTest('CMJ');
+  await device.database.write((transaction) => deleteAthlete(transaction, device.athletes[0]!.id));
+
+  await emitAppState('active');
 
   expect(await findCurrentAthlete('Bea')).toBeOnTheScreen();
 });

@@ -1,8 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, Avatar, Icon, ListItem, PanelRow, SectionHeader } from '@/components/ui';
+import {
+  ActionButton,
+  Avatar,
+  Icon,
+  ListItem,
+  PanelRow,
+  SectionHeader,
+  VirtualList,
+} from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TeamMember } from '@/lib/database/teams';
@@ -51,7 +58,7 @@ export function ParticipantPicker({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={members}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => renderMember(item, index)}

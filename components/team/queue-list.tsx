@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueueRow } from '@/components/team/queue-row';
-import { ActionButton, AppText, SectionHeader } from '@/components/ui';
+import { ActionButton, AppText, SectionHeader, VirtualList } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { TeamTest } from '@/lib/database/schema/team-tests';
 import type { Standing } from '@/lib/team/standings';
@@ -26,7 +26,7 @@ export function QueueList({ test, standings, header, onSelect, onEnd }: QueueLis
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [test]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={standings}
       keyExtractor={({ athleteId }) => athleteId}
