@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AthleteRow } from '@/components/athletes/athlete-row';
@@ -15,6 +15,7 @@ import {
   SearchField,
   SectionHeader,
   useBottomInset,
+  VirtualList,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSetting } from '@/context/settings-context';
@@ -44,6 +45,21 @@ export function AthleteList({ isRosterEmpty, selectedAthleteId, onOpenAthlete }:
   const isCompact = width / fontScale < MIN_SPARKLINE_WINDOW_WIDTH;
   const athletes = isError ? [] : (rows ?? []);
 
+  // Stable, so that a keystroke renders no row until its results arrive.
+  const renderRow = useCallback<ListRenderItem<AthleteSummary>>(
+    ({ item, index }) => (
+      <AthleteRow
+        athlete={item}
+        isFirst={index === 0}
+        isLast={index === athletes.length - 1}
+        isSelected={item.id === selectedAthleteId}
+        isCompact={isCompact}
+        onPress={onOpenAthlete}
+      />
+    ),
+    [athletes.length, selectedAthleteId, isCompact, onOpenAthlete],
+  );
+
   function changeFilter(changes: Partial<AthleteFilter>) {
     setFilter({ ...filter, ...changes });
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -67,20 +83,11 @@ export function AthleteList({ isRosterEmpty, selectedAthleteId, onOpenAthlete }:
           />
         </View>
       )}
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={athletes}
         keyExtractor={(athlete) => athlete.id}
-        renderItem={({ item, index }) => (
-          <AthleteRow
-            athlete={item}
-            isFirst={index === 0}
-            isLast={index === athletes.length - 1}
-            isSelected={item.id === selectedAthleteId}
-            isCompact={isCompact}
-            onPress={onOpenAthlete}
-          />
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={
           <View style={styles.header}>
             <UnfinishedTeamTestBanner />

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { ChipRow, ChoiceChip, SegmentedControl } from '@/components/ui';
 import type { RankingFilter, TeamOption, TeamRanking } from '@/lib/database/teams';
 import { MEASURE_NAMES } from '@/lib/team/ranking';
@@ -6,6 +8,8 @@ const MEASURE_OPTIONS = (['CMJ', 'SJ', 'ABK', 'q', 'rsi'] as const).map((value) 
   value,
   label: MEASURE_NAMES[value],
 }));
+
+const INITIAL_CHIP_COUNT = 8;
 
 type RankingFiltersProps = {
   options: TeamOption[];
@@ -20,11 +24,14 @@ export function RankingFilters({
   ranking,
   onChange,
 }: RankingFiltersProps) {
+  // A club can have a hundred teams. Those beyond the screen's edge render after the ranking.
+  const renderedOptions = useDeferredValue(options, options.slice(0, INITIAL_CHIP_COUNT));
+
   return (
     <>
       {options.length > 1 && (
         <ChipRow>
-          {options.map(({ team, athleteCount }) => (
+          {renderedOptions.map(({ team, athleteCount }) => (
             <ChoiceChip
               key={team ?? ''}
               label={team ?? 'All'}

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RankingHeading, RankingRow } from '@/components/team/ranking-row';
-import { AppText } from '@/components/ui';
+import { AppText, VirtualList } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { NORMAL_RANGE_NOTE } from '@/lib/metrics/normal-range';
 import type { Ranked, RankingMeasure } from '@/lib/team/ranking';
@@ -32,7 +32,7 @@ export function RankingList<Result extends Ranked>({
 
   return (
     <View style={styles.list}>
-      <FlashList
+      <VirtualList
         {...listProps}
         data={results}
         keyExtractor={({ athleteId }) => athleteId}

@@ -18,6 +18,8 @@ export type Probe = {
   measureStart(xpath: string): Promise<number>;
   /** From the end of the next tap until `xpath` is painted. */
   measureTap(xpath: string): Promise<number>;
+  /** From the next key press until the next paint. */
+  measureKeyEcho(): Promise<number>;
   /** From the next key press until the screen has stopped changing. */
   measureKeystroke(): Promise<number>;
   /** From the next choice of a file until `xpath` is painted. */
@@ -59,6 +61,7 @@ export function createProbe(
       },
       measureStart: waitForContent,
       measureTap: (xpath) => measureEvent('pointerup', () => waitForContent(xpath)),
+      measureKeyEcho: () => measureEvent('keydown', () => waitForContent('//body')),
       measureKeystroke: () => measureEvent('keydown', () => waitForLastPaint(SETTLE_MS)),
       measureFileChoice: (xpath) => measureEvent('change', () => waitForContent(xpath)),
       observeLongTasks,
