@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
 import { getChromiumLaunchOptions } from './chromium';
 import { listen, type RunningServer } from './listen';
 
-/** Does expo-print's job for the browser preview: POST an HTML document, receive a PDF. */
+/** Replaces expo-print in the browser preview: POST an HTML document, receive a PDF. */
 export function startPrintService(port: number): Promise<RunningServer> {
   const app = express();
 

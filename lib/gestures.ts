@@ -25,3 +25,8 @@ export const SMART_STEP_TITLES: Record<SmartGesture, string> = {
   CMJ_R: 'CMJ, right leg',
   ABK: 'Abalakov jump',
 };
+
+/** Reactive gestures are judged by their contact time, so they also show RSI. */
+export function isReactiveGesture(gesture: Gesture): boolean {
+  return gesture === 'DJ' || gesture === 'RJ';
+}

@@ -7,6 +7,7 @@ import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { AthleteSummary } from '@/lib/database/athlete-list';
 import { formatRelativeDate } from '@/lib/format/dates';
+import { joinDetails } from '@/lib/format/text';
 
 type AthleteRowProps = {
   athlete: AthleteSummary;
@@ -45,7 +46,7 @@ export const AthleteRow = memo(function AthleteRow({
       <ListItem
         aria-label={label.filter(Boolean).join(', ')}
         title={name}
-        subtitle={[sport, lastSession].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([sport, lastSession])}
         numberOfLines={2}
         isSelected={isSelected}
         onPress={() => onPress(id)}

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
 
 import { MatBanner } from '@/components/mat/mat-banner';
 import { OptionPanel } from '@/components/recording/option-panel';
@@ -14,11 +13,9 @@ import { useSetting } from '@/context/settings-context';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatDecimalInput } from '@/lib/athletes/athlete-input';
-import { massFieldSchema } from '@/lib/athletes/athlete-schema';
+import { bodyMassSchema } from '@/lib/athletes/athlete-schema';
 import { startRecording } from '@/lib/database/recordings';
 import type { Athlete, Session } from '@/lib/records';
-
-const formSchema = z.object({ massKg: massFieldSchema });
 
 type NewSessionSheetProps = { athlete: Athlete; isVisible: boolean; onClose: () => void };
 
@@ -34,7 +31,7 @@ function OpenSheet({ athlete, onClose }: Omit<NewSessionSheetProps, 'isVisible'>
   const matId = useMatState(({ status, mat }) => (status === 'connected' && mat ? mat.id : null));
   const profileMass = useFormatter().formatBodyMeasure(athlete.massKg);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(bodyMassSchema),
     defaultValues: { massKg: formatDecimalInput(athlete.massKg, locale) },
   });
 
@@ -47,10 +44,10 @@ function OpenSheet({ athlete, onClose }: Omit<NewSessionSheetProps, 'isVisible'>
   });
 
   function startSession(protocol: Session['protocol']) {
-    const run = (massKgAtTest: number) =>
+    const startWithMass = (massKgAtTest: number) =>
       start.run({ athleteId: athlete.id, protocol, massKgAtTest, matId });
-    if (asksForMass) void handleSubmit(({ massKg }) => run(massKg))();
-    else run(athlete.massKg);
+    if (asksForMass) void handleSubmit(({ massKg }) => startWithMass(massKg))();
+    else startWithMass(athlete.massKg);
   }
 
   return (

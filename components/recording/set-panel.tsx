@@ -7,10 +7,10 @@ import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLayout } from '@/hooks/use-layout';
 import type { Formatter } from '@/lib/format/formatter';
+import { isReactiveGesture } from '@/lib/gestures';
 import { calculateRsi } from '@/lib/metrics/measures';
 import { summarizeMeasure } from '@/lib/metrics/summary';
 import { isCountedTrial } from '@/lib/metrics/trials';
-import { isReactiveGesture } from '@/lib/recording/gesture-label';
 import { listSetTrials, type RecordedTrial, type RecordingTarget } from '@/lib/recording/target';
 
 const TABLET_BAR_HEIGHT = 120;

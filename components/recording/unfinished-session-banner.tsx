@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { UnfinishedNotice } from '@/components/recording/unfinished-notice';
 import { spacing } from '@/constants/theme';
@@ -16,17 +16,16 @@ import { SESSION_ROUTES } from '@/lib/recording/session-routes';
 type UnfinishedSessionBannerProps = {
   /** Limits the banner to one athlete's sessions. */
   athleteId?: string;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** Offers Resume, Finish and Abandon for the sessions that this device left in progress. */
-export function UnfinishedSessionBanner({ athleteId, style }: UnfinishedSessionBannerProps) {
-  const { data = [] } = useDatabaseQuery(['unfinishedSessions'], listUnfinishedSessions);
+export function UnfinishedSessionBanner({ athleteId }: UnfinishedSessionBannerProps) {
+  const { data = [] } = useDatabaseQuery(['unfinished-sessions'], listUnfinishedSessions);
   const sessions = data.filter(({ session }) => !athleteId || session.athleteId === athleteId);
   if (sessions.length === 0) return null;
 
   return (
-    <View style={[styles.notices, style]}>
+    <View style={styles.notices}>
       {sessions.map((unfinished) => (
         <UnfinishedSessionNotice key={unfinished.session.id} {...unfinished} />
       ))}

@@ -5,10 +5,8 @@ import { ActionButton, BottomSheet, FormTextField } from '@/components/ui';
 import { useServices } from '@/context/services-context';
 import { useCorrectBodyMass } from '@/hooks/use-session-corrections';
 import { formatDecimalInput } from '@/lib/athletes/athlete-input';
-import { athleteSchema } from '@/lib/athletes/athlete-schema';
+import { bodyMassSchema } from '@/lib/athletes/athlete-schema';
 import type { Session } from '@/lib/records';
-
-const bodyMassSchema = athleteSchema.pick({ massKg: true });
 
 type BodyMassSheetProps = { session: Session; onClose: () => void };
 

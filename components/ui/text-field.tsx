@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Field, type FieldProps } from '@/components/ui/field';
-import { Icon, type IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextBox, type InputProps } from '@/components/ui/text-box';
 import { spacing } from '@/constants/theme';
@@ -11,7 +10,6 @@ import { spacing } from '@/constants/theme';
 export type TextFieldProps = InputProps &
   FieldProps & {
     unit?: string;
-    icon?: IconName;
     /** Masks the text and adds a button that reveals it. */
     isPassword?: boolean;
   };
@@ -24,7 +22,6 @@ export function TextField({
   isErrorMessageHidden,
   style,
   unit,
-  icon,
   isPassword = false,
   ...inputProps
 }: TextFieldProps) {
@@ -44,7 +41,6 @@ export function TextField({
           {unit}
         </AppText>
       )}
-      {icon && <Icon name={icon} color="textSecondary" />}
     </View>
   );
 

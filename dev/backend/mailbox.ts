@@ -32,14 +32,14 @@ export type Mailbox = {
 export function createMailbox(url: string): Mailbox {
   const returnedMailIds = new Set<string>();
 
-  async function request(path: string): Promise<Response> {
+  async function fetchApi(path: string): Promise<Response> {
     const response = await fetch(`${url}/api${path}`);
-    if (!response.ok) throw new Error(`maildev answered ${response.status} to GET ${path}`);
+    if (!response.ok) throw new Error(`GET ${path} to maildev returned status=${response.status}`);
     return response;
   }
 
   async function listMail(recipient: string): Promise<Mail[]> {
-    const mails: Mail[] = await (await request('/email')).json();
+    const mails: Mail[] = await (await fetchApi('/email')).json();
     return mails.filter((mail) =>
       mail.to.some(({ address }) => address.toLowerCase() === recipient.toLowerCase()),
     );
@@ -61,7 +61,7 @@ export function createMailbox(url: string): Mailbox {
     waitForCode: async (recipient) =>
       extractCode(await waitForMatch(recipient, (mail) => extractCode(mail) !== '')),
     readAttachment: async (mail, attachment) => {
-      const response = await request(
+      const response = await fetchApi(
         `/email/${mail.id}/attachment/${attachment.generatedFileName}`,
       );
       return Buffer.from(await response.arrayBuffer());

@@ -22,12 +22,17 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return databaseUrl.replace(DATABASE_URL_PATTERN, `$<origin>/${databaseName}`);
 }
 
+/** Only SQLAlchemy accepts a driver name in the scheme. */
+export function removeDriverName(databaseUrl: string): string {
+  return databaseUrl.replace('+psycopg:', ':');
+}
+
 export async function queryDatabase<Row extends QueryResultRow>(
   databaseUrl: string,
   sql: string,
   values: unknown[] = [],
 ): Promise<Row[]> {
-  const client = new pg.Client({ connectionString: databaseUrl.replace('+psycopg:', ':') });
+  const client = new pg.Client({ connectionString: removeDriverName(databaseUrl) });
   await client.connect();
   try {
     return (await client.query<Row>(sql, values)).rows;

@@ -9,7 +9,7 @@ type ServerProcessOptions = {
   args: string[];
   cwd: string;
   environment?: Record<string, string>;
-  /** Answers 200 once the server is ready. */
+  /** Returns status 200 once the server is ready. */
   healthUrl: string;
   onOutput?(text: string): void;
 };
@@ -40,7 +40,7 @@ export function createServerProcess(options: ServerProcessOptions): ServerProces
     child.stdout?.on('data', appendOutput);
     child.stderr?.on('data', appendOutput);
     await once(child, 'spawn');
-    await waitUntil(`${options.name} answers at ${options.healthUrl}`, () => {
+    await waitUntil(`${options.name} responds at ${options.healthUrl}`, () => {
       if (!isRunning(child)) throw new Error(`${options.name} exited during startup:\n${output}`);
       return isHealthy(options.healthUrl);
     });

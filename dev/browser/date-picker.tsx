@@ -2,7 +2,7 @@ import { useId, type CSSProperties } from 'react';
 import { View } from 'react-native';
 
 import { MIN_BIRTH_DATE } from '@/lib/athletes/athlete-schema';
-import { formatCalendarDate } from '@/lib/device/calendar-date';
+import { formatCalendarDate } from '@/lib/format/calendar-date';
 import type { DatePickerProps } from '@/lib/services';
 
 /** Opens the calendar of an invisible date input that lies over the control. */

@@ -1,5 +1,6 @@
+import { calculateFlightMs } from '@/dev/mat/flight-time';
 import type { MatEvent } from '@/lib/mat/packet';
-import { calculateHeightCm, TICK_MS } from '@/lib/metrics/measures';
+import { TICK_MS } from '@/lib/metrics/measures';
 
 /** Long enough to make the next jump a standing start, and the next landing a step-on. */
 const MIN_REST_MS = 2500;
@@ -22,8 +23,7 @@ export type SimulatedAthlete = {
 };
 
 function getFlightMs(size: JumpSize): number {
-  // Height grows with the square of the flight time.
-  return 'flightMs' in size ? size.flightMs : Math.sqrt(size.heightCm / calculateHeightCm(1));
+  return 'flightMs' in size ? size.flightMs : calculateFlightMs(size.heightCm);
 }
 
 export function createSimulatedAthlete(sendEvent: (event: MatEvent) => void): SimulatedAthlete {

@@ -1,6 +1,7 @@
+import { calculateFlightMs } from '@/dev/mat/flight-time';
 import { varyValue, type Random } from '@/dev/seed/random';
 import { SMART_GESTURES, TRIALS_PER_STEP, type SmartGesture } from '@/lib/gestures';
-import { calculateHeightCm, TICK_MS } from '@/lib/metrics/measures';
+import { TICK_MS } from '@/lib/metrics/measures';
 import type { Trial } from '@/lib/records';
 
 const HOP_COUNT = 10;
@@ -49,7 +50,10 @@ function generateStandingSet(gesture: SmartGesture, ability: Ability, random: Ra
   const bestIndex = Math.floor(random() * TRIALS_PER_STEP);
   const jumps = Array.from({ length: TRIALS_PER_STEP }, (_, index) => {
     const deficitPct = index === bestIndex ? 0 : ability.trialSpreadPct * (0.3 + random());
-    return { flightMs: calculateFlightMs(bestHeightCm * (1 - deficitPct / 100)), contactMs: null };
+    return {
+      flightMs: calculateMeasuredFlightMs(bestHeightCm * (1 - deficitPct / 100)),
+      contactMs: null,
+    };
   });
   return { gesture, label: null, jumps };
 }
@@ -57,7 +61,7 @@ function generateStandingSet(gesture: SmartGesture, ability: Ability, random: Ra
 /** The first hop is a standing start. */
 function generateHopSet(ability: Ability, random: Random, hopCount = HOP_COUNT): JumpSet {
   const jumps = Array.from({ length: hopCount }, (_, index) => ({
-    flightMs: calculateFlightMs(varyValue(random, ability.cmjHeightCm * 0.78, 7)),
+    flightMs: calculateMeasuredFlightMs(varyValue(random, ability.cmjHeightCm * 0.78, 7)),
     contactMs: index === 0 ? null : roundToTick(varyValue(random, ability.hopContactMs, 7)),
   }));
   return { gesture: 'RJ', label: null, jumps };
@@ -65,15 +69,14 @@ function generateHopSet(ability: Ability, random: Random, hopCount = HOP_COUNT):
 
 function generateDropSet(ability: Ability, random: Random): JumpSet {
   const jumps = Array.from({ length: TRIALS_PER_STEP }, () => ({
-    flightMs: calculateFlightMs(varyValue(random, ability.cmjHeightCm * 0.92, 4)),
+    flightMs: calculateMeasuredFlightMs(varyValue(random, ability.cmjHeightCm * 0.92, 4)),
     contactMs: roundToTick(varyValue(random, ability.hopContactMs * 1.05, 5)),
   }));
   return { gesture: 'DJ', label: 'Drop jump 30 cm', jumps };
 }
 
-function calculateFlightMs(heightCm: number): number {
-  // Height grows with the square of the flight time.
-  return roundToTick(Math.sqrt(heightCm / calculateHeightCm(1)));
+function calculateMeasuredFlightMs(heightCm: number): number {
+  return roundToTick(calculateFlightMs(heightCm));
 }
 
 function roundToTick(durationMs: number): number {

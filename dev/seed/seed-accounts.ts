@@ -1,4 +1,4 @@
-import { format, sub } from 'date-fns';
+import { sub } from 'date-fns';
 
 import { createVerifiedAccount, type Backend } from '@/dev/backend';
 import { recordHistory } from '@/dev/seed/history';
@@ -9,6 +9,7 @@ import { openSyncDevice } from '@/dev/testing/sync-device';
 import { createAthlete } from '@/lib/database/athletes';
 import type { Transaction } from '@/lib/database/database';
 import { createShare } from '@/lib/database/shares';
+import { formatCalendarDate } from '@/lib/format/calendar-date';
 import type { Athlete } from '@/lib/records';
 
 const RANDOM_SEED = 2027;
@@ -45,7 +46,7 @@ async function recordSquad(transaction: Transaction, squad: SquadMember[]): Prom
       ...profile,
       team,
       sport: team,
-      birthDate: format(birthDate, 'yyyy-MM-dd'),
+      birthDate: formatCalendarDate(birthDate),
       email: `${profile.name.toLowerCase().replace(' ', '.')}@example.com`,
     });
     const latestStartedAt = sub(now, {

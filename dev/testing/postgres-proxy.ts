@@ -3,7 +3,7 @@ import { connect, createServer, type Socket } from 'node:net';
 import pg from 'pg';
 
 import { findFreePort, LOOPBACK_HOST } from '@/dev/backend/ports';
-import { DATABASE_URL } from '@/dev/backend/postgres';
+import { DATABASE_URL, removeDriverName } from '@/dev/backend/postgres';
 
 export type PostgresProxy = {
   url: string;
@@ -12,15 +12,15 @@ export type PostgresProxy = {
   stop(): Promise<void>;
 };
 
-/** A loopback TCP proxy, so that a test can take PostgreSQL away from its own server only. */
+/** A loopback TCP proxy, so that a test can simulate a PostgreSQL outage for its own server. */
 export async function startPostgresProxy(): Promise<PostgresProxy> {
   const { host, port, user, password } = new pg.Client({
-    connectionString: DATABASE_URL.replace('+psycopg:', ':'),
+    connectionString: removeDriverName(DATABASE_URL),
   });
   const proxyPort = await findFreePort();
   const sockets = new Set<Socket>();
 
-  function forward(source: Socket, destination: Socket) {
+  function pipeSocket(source: Socket, destination: Socket) {
     sockets.add(source);
     source.pipe(destination);
     // A close event follows each error event.
@@ -35,8 +35,8 @@ export async function startPostgresProxy(): Promise<PostgresProxy> {
     const upstream = host.startsWith('/')
       ? connect(`${host}/.s.PGSQL.${port}`)
       : connect(port, host);
-    forward(client, upstream);
-    forward(upstream, client);
+    pipeSocket(client, upstream);
+    pipeSocket(upstream, client);
   });
 
   const credentials = [user, password].flatMap((part) => (part ? encodeURIComponent(part) : []));

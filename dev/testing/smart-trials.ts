@@ -1,6 +1,6 @@
+import { calculateFlightMs } from '@/dev/mat/flight-time';
 import { buildTrial } from '@/dev/testing/builders';
 import { SMART_GESTURES, type SmartGesture } from '@/lib/gestures';
-import { calculateHeightCm } from '@/lib/metrics/measures';
 import type { Trial } from '@/lib/records';
 
 export type HeightsByStep = Partial<Record<SmartGesture, number[]>>;
@@ -18,7 +18,7 @@ export const FULL_SESSION_HEIGHTS: HeightsByStep = {
 
 /** A height and the flight time that produces it. */
 export function buildJump(heightCm: number): Pick<Trial, 'flightMs' | 'heightCm'> {
-  return { heightCm, flightMs: 1000 * Math.sqrt(heightCm / calculateHeightCm(1000)) };
+  return { heightCm, flightMs: calculateFlightMs(heightCm) };
 }
 
 /** Trial overrides in protocol order, for `storeSession`. */

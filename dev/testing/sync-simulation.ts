@@ -104,15 +104,17 @@ export function createSimulation(
   async function runEdit(device: SyncDevice, edit: Generated<typeof editArbitrary>) {
     const { write } = device.database;
     const records = await readRecords(device);
-    const pick = <Item>(items: Item[]) => items[edit.recordIndex % items.length];
+    const pickItem = <Item>(items: Item[]) => items[edit.recordIndex % items.length];
     const athletes = records.athlete.filter(({ deleted }) => !deleted);
     const isVisible = ({ athleteId }: { athleteId: string }) =>
       athletes.some(({ id }) => id === athleteId);
-    const athlete = pick(athletes);
-    const session = pick(records.session.filter((row) => !row.deleted && isVisible(row)));
-    const trial = pick(records.trial.filter(({ sessionId }) => sessionId === session?.id));
-    const share = pick(records.share.filter((row) => row.status !== 'revoked' && isVisible(row)));
-    const conflict = pick(await readConflicts(device));
+    const athlete = pickItem(athletes);
+    const session = pickItem(records.session.filter((row) => !row.deleted && isVisible(row)));
+    const trial = pickItem(records.trial.filter(({ sessionId }) => sessionId === session?.id));
+    const share = pickItem(
+      records.share.filter((row) => row.status !== 'revoked' && isVisible(row)),
+    );
+    const conflict = pickItem(await readConflicts(device));
     const notes = `Edit ${edit.recordIndex}`;
 
     function unprotectTrials(parentId: string) {

@@ -16,7 +16,7 @@ import type {
   Trial,
 } from '@/lib/records';
 
-// Unlike the `store…` helpers, these write as the app does, through the upload queue.
+// Unlike the `store…` functions, these write as the app does, through the upload queue.
 
 type Device = { database: Database };
 

@@ -74,4 +74,6 @@ export const athleteSchema = z.object({
   notes: createTextSchema('Notes', LIMITS.notesLength).transform(convertEmptyToNull),
 }) satisfies z.ZodType<AthleteProfile>;
 
+export const bodyMassSchema = athleteSchema.pick({ massKg: true });
+
 export type AthleteInput = z.input<typeof athleteSchema>;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import { createInMemoryServer } from '@/dev/in-memory-server';
 import { createMemoryStorage } from '@/dev/testing/memory-storage';
@@ -142,7 +143,7 @@ describe('another assessor', () => {
     expect(getAccount()?.assessor.email).toBe(DANA.email);
   });
 
-  it('never lends their token to the previous assessor’s client', async () => {
+  it('does not authorize the client of the previous assessor', async () => {
     const { auth, client } = await createSignedInDevice();
 
     await auth.signOut();
@@ -157,7 +158,7 @@ describe('sign-out', () => {
     const { server, auth } = await createSignedInDevice();
 
     await auth.signOut();
-    await new Promise((resolve) => setTimeout(resolve));
+    await setImmediate();
 
     expect(server.requestLog).toContain('POST /auth/signout');
   });

@@ -13,10 +13,10 @@ import { reports } from '@/lib/database/schema/records';
 import { getSessionDetail } from '@/lib/database/sessions';
 import type { Trial } from '@/lib/records';
 
-async function setUp(trials: Partial<Trial>[] = []) {
+async function setUpRecording(trials: Partial<Trial>[] = []) {
   const database = await openTestDatabase();
   const athlete = await storeAthlete(database);
-  const start = () =>
+  const startSession = () =>
     database.write((transaction) =>
       startRecording(transaction, {
         athleteId: athlete.id,
@@ -25,7 +25,7 @@ async function setUp(trials: Partial<Trial>[] = []) {
         matId: null,
       }),
     );
-  const { id: sessionId } = await start();
+  const { id: sessionId } = await startSession();
   const rows = trials.map((trial, order) => buildTrial({ sessionId, order, ...trial }));
   await database.write((transaction) => insertTrials(transaction, rows));
 
@@ -33,8 +33,8 @@ async function setUp(trials: Partial<Trial>[] = []) {
     database,
     athlete,
     sessionId,
-    start,
-    async end(status: EndStatus) {
+    startSession,
+    async endAndReadSession(status: EndStatus) {
       await database.write((transaction) => endSession(transaction, sessionId, status));
       return database.read((reader) => getSessionDetail(reader, sessionId));
     },
@@ -43,16 +43,16 @@ async function setUp(trials: Partial<Trial>[] = []) {
 
 describe('startRecording', () => {
   it('rejects an athlete that was deleted', async () => {
-    const { database, athlete, start } = await setUp();
+    const { database, athlete, startSession } = await setUpRecording();
     await database.write((transaction) => deleteAthlete(transaction, athlete.id));
 
-    await expect(start()).rejects.toThrow('is deleted or missing');
+    await expect(startSession()).rejects.toThrow('is deleted or missing');
   });
 });
 
 describe('listUnfinishedSessions', () => {
   it('lists a session with its athlete, set and trial count', async () => {
-    const { database, sessionId } = await setUp([{}, {}]);
+    const { database, sessionId } = await setUpRecording([{}, {}]);
 
     expect(await database.read(listUnfinishedSessions)).toMatchObject([
       {
@@ -72,7 +72,7 @@ describe('listUnfinishedSessions', () => {
   });
 
   it('leaves out the session of a deleted athlete', async () => {
-    const { database, athlete } = await setUp();
+    const { database, athlete } = await setUpRecording();
 
     await database.write((transaction) => deleteAthlete(transaction, athlete.id));
 
@@ -82,7 +82,7 @@ describe('listUnfinishedSessions', () => {
 
 describe('getRecording', () => {
   it('takes personal bests from the counted trials of completed sessions', async () => {
-    const { database, athlete, sessionId } = await setUp();
+    const { database, athlete, sessionId } = await setUpRecording();
     await storeSession(database, athlete, { status: 'abandoned', trials: [{ heightCm: 50 }] });
     await storeSession(database, athlete, { deleted: true, trials: [{ heightCm: 50 }] });
     await storeSession(database, athlete, {
@@ -102,23 +102,26 @@ describe('getRecording', () => {
 
 describe('endSession', () => {
   it('deletes a session without trials', async () => {
-    const { end } = await setUp();
+    const { endAndReadSession } = await setUpRecording();
 
-    expect(await end('completed')).toBeNull();
+    expect(await endAndReadSession('completed')).toBeNull();
   });
 
   it('marks the steps without a counted trial as skipped', async () => {
-    const { end } = await setUp([{ gesture: 'SJ', discarded: true }, { gesture: 'CMJ' }]);
+    const { endAndReadSession } = await setUpRecording([
+      { gesture: 'SJ', discarded: true },
+      { gesture: 'CMJ' },
+    ]);
 
-    const detail = await end('completed');
+    const detail = await endAndReadSession('completed');
 
     expect(detail?.session.skippedGestures).toEqual(['SJ', 'CMJ_L', 'CMJ_R', 'ABK']);
   });
 
   it('ends the session at its last trial', async () => {
-    const { end } = await setUp([{}]);
+    const { endAndReadSession } = await setUpRecording([{}]);
 
-    const detail = await end('completed');
+    const detail = await endAndReadSession('completed');
 
     expect(detail?.session.endedAt).toBe(detail?.trials[0]?.updatedAt);
   });
@@ -127,9 +130,9 @@ describe('endSession', () => {
     { status: 'completed', reportCount: 1 },
     { status: 'abandoned', reportCount: 0 },
   ] as const)('leaves $reportCount report when $status', async ({ status, reportCount }) => {
-    const { database, end } = await setUp([{}]);
+    const { database, endAndReadSession } = await setUpRecording([{}]);
 
-    await end(status);
+    await endAndReadSession(status);
 
     expect(await database.read(({ db }) => db.$count(reports))).toBe(reportCount);
   });

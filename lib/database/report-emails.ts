@@ -13,7 +13,7 @@ export type ReportEmail = typeof reportEmails.$inferSelect;
 export type ListedEmail = ReportEmail & {
   athleteName: string;
   /** The server refuses the request until it has the session and its report. */
-  isBehindUpload: boolean;
+  hasPendingUpload: boolean;
 };
 
 type NewReportEmail = Pick<ReportEmail, 'sessionId' | 'recipient' | 'includesNotes'>;
@@ -80,7 +80,7 @@ export async function cancelReportEmail({ db }: Transaction, emailId: string): P
     .where(and(eq(reportEmails.id, emailId), inArray(reportEmails.status, ['waiting', 'failed'])));
 }
 
-/** Marks the next request as being sent. One that keeps failing yields to the others. */
+/** Marks the next request as being sent. The one with the fewest attempts is next. */
 export async function claimNextEmail(transaction: Transaction): Promise<ReportEmail | null> {
   const [email] = (await listSendableEmails(transaction)).sort(
     (first, second) => first.attemptCount - second.attemptCount,
@@ -118,18 +118,18 @@ export function listUnsentEmails(reader: Reader): Promise<ListedEmail[]> {
 
 export async function listSendableEmails(reader: Reader): Promise<ListedEmail[]> {
   const emails = await listEmails(reader, eq(reportEmails.status, 'waiting'), INSERTION_ORDER);
-  return emails.filter((email) => !email.isBehindUpload);
+  return emails.filter((email) => !email.hasPendingUpload);
 }
 
 /** Omits the requests of deleted sessions and athletes, which are never sent. */
 function listEmails({ db }: Reader, condition: SQL, order: SQL): Promise<ListedEmail[]> {
-  const isBehindUpload = sql`exists (
+  const hasPendingUpload = sql`exists (
     select 1 from ${uploadQueue} where ${uploadQueue.recordId} = ${reportEmails.sessionId})`;
   return db
     .select({
       ...getTableColumns(reportEmails),
       athleteName: athletes.name,
-      isBehindUpload: isBehindUpload.mapWith(Boolean),
+      hasPendingUpload: hasPendingUpload.mapWith(Boolean),
     })
     .from(reportEmails)
     .innerJoin(sessions, and(eq(sessions.id, reportEmails.sessionId), eq(sessions.deleted, false)))

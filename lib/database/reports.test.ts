@@ -11,15 +11,15 @@ async function setUpSession(overrides: Partial<Session> = {}) {
   const { id } = await storeSession(database, athlete, { protocol: 'smart', trials, ...overrides });
   return {
     database,
-    regenerate: () => database.write((transaction) => regenerateReport(transaction, id)),
+    writeReport: () => database.write((transaction) => regenerateReport(transaction, id)),
     readReport: () => database.read((reader) => getReport(reader, id)),
   };
 }
 
 it('stores the indicators and the text of a completed Smart session', async () => {
-  const { regenerate, readReport } = await setUpSession();
+  const { writeReport, readReport } = await setUpSession();
 
-  await regenerate();
+  await writeReport();
 
   expect(await readReport()).toMatchObject({
     indicators: { elasticityPct: 10, symmetryPct: null },
@@ -34,19 +34,19 @@ it.each<Partial<Session>>([
   { deleted: true },
   { ownerId: 'colleague' },
 ])('stores no report for a session with %j', async (overrides) => {
-  const { regenerate, readReport } = await setUpSession(overrides);
+  const { writeReport, readReport } = await setUpSession(overrides);
 
-  await regenerate();
+  await writeReport();
 
   expect(await readReport()).toBeNull();
 });
 
 it('does not queue an unchanged report again', async () => {
-  const { database, regenerate } = await setUpSession();
-  await regenerate();
+  const { database, writeReport } = await setUpSession();
+  await writeReport();
   await database.write(async ({ db }) => await db.delete(uploadQueue));
 
-  await regenerate();
+  await writeReport();
 
   expect(await database.read(async ({ db }) => await db.$count(uploadQueue))).toBe(0);
 });

@@ -5,7 +5,7 @@ import { Button, Modal, Platform, StyleSheet, Text, View } from 'react-native';
 
 import { radius, spacing, typography } from '@/constants/theme';
 import { MIN_BIRTH_DATE } from '@/lib/athletes/athlete-schema';
-import { formatCalendarDate, parseCalendarDate } from '@/lib/device/calendar-date';
+import { formatCalendarDate, parseCalendarDate } from '@/lib/format/calendar-date';
 import type { DatePickerProps } from '@/lib/services';
 
 /** An empty picker opens near a typical athlete's birth date. */

@@ -8,7 +8,7 @@ import {
 
 import type { HapticEvent, Haptics } from '@/lib/services';
 
-const PLAYERS: Record<HapticEvent, () => Promise<void>> = {
+const HAPTIC_EFFECTS: Record<HapticEvent, () => Promise<void>> = {
   selection: () => selectionAsync(),
   landing: () => impactAsync(ImpactFeedbackStyle.Medium),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
@@ -19,6 +19,6 @@ const PLAYERS: Record<HapticEvent, () => Promise<void>> = {
 export const haptics: Haptics = {
   play(event) {
     // A device without a vibration motor rejects; the screen shows the same event.
-    PLAYERS[event]().catch(() => undefined);
+    HAPTIC_EFFECTS[event]().catch(() => undefined);
   },
 };

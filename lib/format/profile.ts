@@ -1,6 +1,6 @@
 import { calculateAgeYears } from '@/lib/format/dates';
 import type { Formatter } from '@/lib/format/formatter';
-import { capitalize } from '@/lib/format/text';
+import { capitalize, joinDetails } from '@/lib/format/text';
 import type { Athlete } from '@/lib/records';
 
 export const SEX_LABELS = { F: 'Female', M: 'Male', other: 'Other' } as const;
@@ -13,13 +13,11 @@ export function formatProfileLine(
   formatter: Formatter,
   now = new Date(),
 ): string {
-  return [
+  return joinDetails([
     sex && SEX_LABELS[sex],
     birthDate && `${calculateAgeYears(birthDate, now)} y`,
     `${formatter.formatBodyMeasure(massKg)} kg`,
     heightCm && `${formatter.formatBodyMeasure(heightCm)} cm`,
     dominantLeg && `${capitalize(dominantLeg)} dominant`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

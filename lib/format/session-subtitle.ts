@@ -1,3 +1,5 @@
+import { joinDetails } from '@/lib/format/text';
+
 const MAX_LEADING_NAME_LENGTH = 24;
 
 /** "Nora Vidal · 11 Jan 2027". A long name comes last, so that truncation never hides the date. */
@@ -10,5 +12,5 @@ export function formatSessionSubtitle(
     athleteName.length > MAX_LEADING_NAME_LENGTH
       ? [dateText, athleteName]
       : [athleteName, dateText];
-  return `${isOwner ? '' : 'Shared · read-only\n'}${parts.join(' · ')}`;
+  return `${isOwner ? '' : 'Shared · read-only\n'}${joinDetails(parts)}`;
 }

@@ -9,6 +9,11 @@ export function formatList(items: readonly string[]): string {
   return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
 
+/** "Volleyball · Today". Omits the parts that are empty, null or false. */
+export function joinDetails(parts: readonly (string | 0 | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

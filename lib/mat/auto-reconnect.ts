@@ -3,7 +3,7 @@ import type { MatIdentity, MatState, MatStore } from '@/lib/mat/mat-state';
 import type { Unsubscribe } from '@/lib/services';
 
 export const RECONNECT_DELAY_MS = 3000;
-/** A mat that stays unreachable was put away. Returning to the app starts a new series. */
+/** Attempts per series. A return to the foreground starts a new series. */
 export const MAX_RECONNECT_ATTEMPT_COUNT = 20;
 
 function getReconnectTarget(state: MatState): MatIdentity | null {

@@ -38,7 +38,7 @@ async function startWithRememberedMat(): Promise<MatConnection> {
 }
 
 describe('start-up', () => {
-  it('leaves Bluetooth alone for someone who never used a mat', async () => {
+  it('does not access Bluetooth without a remembered mat', async () => {
     const getStatus = jest.spyOn(mat, 'getBluetoothStatus');
     const watchStatus = jest.spyOn(mat, 'onBluetoothChange');
 
@@ -58,7 +58,7 @@ describe('start-up', () => {
     expect(requestPermission).not.toHaveBeenCalled();
   });
 
-  it('does not call an absent last mat lost', async () => {
+  it('reports an unreachable last mat as disconnected, not lost', async () => {
     mat.setInRange(false);
 
     const { store } = await startWithRememberedMat();
@@ -100,7 +100,7 @@ describe('remembered mats', () => {
 });
 
 describe('automatic reconnection', () => {
-  it('repairs a lost connection', async () => {
+  it('restores a lost connection', async () => {
     const { store } = await startWithRememberedMat();
 
     mat.dropConnection();

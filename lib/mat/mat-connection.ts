@@ -19,7 +19,7 @@ export type { MatSignal } from '@/lib/mat/mat-events';
 export type MatConnection = {
   store: MatStore;
   subscribeToEvents: MatEvents['subscribe'];
-  /** Reconnects to the last mat. Without one it leaves Bluetooth alone, so no prompt appears. */
+  /** Reconnects to the last mat. Without one it does not access Bluetooth, which can prompt. */
   start(): Unsubscribe;
   /** For screens that need Bluetooth. Asks for permission on the first call only. */
   activateBluetooth(): Promise<void>;

@@ -33,7 +33,7 @@ export function createMatScanner(transport: MatTransport, store: MatStore): MatS
   let timer: ReturnType<typeof setTimeout> | undefined;
   let stopTransportScan: Unsubscribe | null = null;
 
-  function end(scanStatus: ScanStatus): void {
+  function endScan(scanStatus: ScanStatus): void {
     clearTimeout(timer);
     stopTransportScan?.();
     stopTransportScan = null;
@@ -49,7 +49,7 @@ export function createMatScanner(transport: MatTransport, store: MatStore): MatS
     startTimesMs = [...startTimesMs, Date.now()].slice(-MAX_STARTS_PER_WINDOW);
     timer = setTimeout(() => {
       store.setState({ nearbyMats: [...matsById.values()].filter(({ id }) => seenIds.has(id)) });
-      end('finished');
+      endScan('finished');
     }, SCAN_DURATION_MS);
 
     stopTransportScan = transport.startScan({
@@ -64,7 +64,7 @@ export function createMatScanner(transport: MatTransport, store: MatStore): MatS
       },
       onFailure(failure) {
         store.setState({ nearbyMats: [] });
-        end(failure);
+        endScan(failure);
       },
     });
   }
@@ -83,6 +83,6 @@ export function createMatScanner(transport: MatTransport, store: MatStore): MatS
       if (delayMs > 0) timer = setTimeout(runScan, delayMs);
       else runScan();
     },
-    stop: () => end('idle'),
+    stop: () => endScan('idle'),
   };
 }

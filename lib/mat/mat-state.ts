@@ -22,7 +22,7 @@ export type MatState = ConnectionState & {
   isOnMat: boolean | null;
   contactEdges: readonly ContactEdge[];
   scanStatus: ScanStatus;
-  /** In order of discovery, so that rows never move under a finger. */
+  /** In order of discovery, so that rows keep their position during a scan. */
   nearbyMats: readonly MatAdvertisement[];
   rememberedMats: readonly RememberedMat[];
   /** The mat to reconnect to automatically. Disconnecting on purpose clears it. */

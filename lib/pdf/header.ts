@@ -5,13 +5,13 @@ import type { SessionDetail } from '@/lib/database/sessions';
 import { formatDateTime } from '@/lib/format/dates';
 import type { Formatter } from '@/lib/format/formatter';
 import { formatProfileLine } from '@/lib/format/profile';
-import { attachUnits, capitalize } from '@/lib/format/text';
+import { SESSION_STATUS_LABELS } from '@/lib/format/session-status';
+import { attachUnits, capitalize, joinDetails } from '@/lib/format/text';
 import { Html, html } from '@/lib/pdf/html';
 
 export const DOCUMENT_TITLE = 'Jump assessment report';
 
 const MAX_LARGE_NAME_LENGTH = 32;
-const STATUS_LABELS = { completed: null, in_progress: 'In progress', abandoned: 'Abandoned' };
 
 export function renderHeader(
   { athlete, session }: SessionDetail,
@@ -21,9 +21,9 @@ export function renderHeader(
   // Age and body mass are those of the test, so that an old report reads the same later.
   const profile = { ...athlete, massKg: session.massKgAtTest };
   const profileLine = formatProfileLine(profile, formatter, parseISO(session.startedAt));
-  const sessionLine = joinParts([
+  const sessionLine = joinDetails([
     `${capitalize(session.protocol)} protocol`,
-    STATUS_LABELS[session.status],
+    session.status !== 'completed' && SESSION_STATUS_LABELS[session.status],
     formatDateTime(session.startedAt),
   ]);
 
@@ -38,7 +38,7 @@ export function renderHeader(
     <div class="header-row">
       <div class="athlete">
         <h1 class="${athlete.name.length > MAX_LARGE_NAME_LENGTH && 'long'}">${athlete.name}</h1>
-        <p>${joinParts([athlete.sport, attachUnits(profileLine)])}</p>
+        <p>${joinDetails([athlete.sport, attachUnits(profileLine)])}</p>
       </div>
       <div>
         ${
@@ -49,8 +49,4 @@ export function renderHeader(
       </div>
     </div>
   </header>`;
-}
-
-function joinParts(parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

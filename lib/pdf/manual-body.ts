@@ -1,5 +1,6 @@
 import type { Formatter } from '@/lib/format/formatter';
 import { formatMeasureSummary } from '@/lib/format/measures';
+import { isReactiveGesture } from '@/lib/gestures';
 import { summarizeSeries } from '@/lib/metrics/reactive';
 import { summarizeMeasure } from '@/lib/metrics/summary';
 import { groupTrials, isCountedTrial, type TrialGroup } from '@/lib/metrics/trials';
@@ -49,7 +50,7 @@ function renderResults(groups: readonly TrialGroup[], formatter: Formatter): Htm
 }
 
 function renderReactiveSections(group: TrialGroup, formatter: Formatter): Html[] {
-  if (group.gesture !== 'DJ' && group.gesture !== 'RJ') return [];
+  if (!isReactiveGesture(group.gesture)) return [];
   const series = group.gesture === 'RJ' ? listReactiveSeries(group) : [group];
   return series.map(({ name, trials }) =>
     renderSection(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { GESTURE_NAMES, GESTURES, type Gesture } from '@/lib/gestures';
+import { GESTURE_NAMES, GESTURES } from '@/lib/gestures';
 import type { GestureLabel } from '@/lib/recording/target';
 import { sanitizeText } from '@/lib/sanitize-text';
 
@@ -51,9 +51,4 @@ export function getGestureFormValues({
     label: GESTURE_NAMES[gesture],
     boxHeightCm: String(parseBoxHeightCm(label ?? '') ?? ''),
   };
-}
-
-/** Reactive gestures are judged by their contact time, so they also show RSI. */
-export function isReactiveGesture(gesture: Gesture): boolean {
-  return gesture === 'DJ' || gesture === 'RJ';
 }

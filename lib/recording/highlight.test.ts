@@ -33,6 +33,6 @@ it('marks only the best of the set in a first session', () => {
   expect(getLastHighlight([30, 31])).toBe('bestOfSet');
 });
 
-it('asks to check an outlier instead of praising it', () => {
+it('marks an outlier as suspect instead of as a personal best', () => {
   expect(getLastHighlight([30, 31, 60], [BEST])).toBe('suspect');
 });

@@ -9,7 +9,7 @@ export type Highlight = 'suspect' | 'personalBest' | 'bestOfSet';
 
 /**
  * What the readout says about a counted trial. A personal best needs an earlier session to beat,
- * and a trial that may be false is never praised.
+ * and a suspect trial is never marked as a best.
  */
 export function getHighlight(
   trial: RecordedTrial,

@@ -23,6 +23,6 @@ function describeWait(email: ListedEmail, { isVerified, syncFailure }: SenderSta
   if (syncFailure === 'needs_sign_in') return ' until you sign in again';
   if (!isVerified) return ' until you verify your own address';
   if (syncFailure === 'offline') return ' until you’re back online';
-  if (email.isBehindUpload) return ' until the session is backed up';
+  if (email.hasPendingUpload) return ' until the session is backed up';
   return email.attemptCount > 0 ? '. Saltus tries again by itself.' : '';
 }

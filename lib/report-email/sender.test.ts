@@ -2,10 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { openTestDatabase, storeAthlete, storeSession } from '@/dev/testing/test-database';
 import { ApiError, type ErrorBody } from '@/lib/api/api-error';
-import { listUnsentWork } from '@/lib/auth/unsent-work';
 import type { Database } from '@/lib/database/database';
 import {
-  cancelReportEmail,
   claimNextEmail,
   enqueueReportEmail,
   listSessionEmails,
@@ -69,133 +67,100 @@ function buildRefusal(status: number, body: Omit<ErrorBody, 'message'>, retryAft
   return new ApiError('Refused', { status, body: { ...body, message: '' }, retryAfterMs });
 }
 
-describe('queue', () => {
-  it('holds one request per report and recipient', async () => {
-    await enqueueEmail();
-    await enqueueEmail();
+it('marks a sent request as accepted', async () => {
+  await enqueueEmail();
 
-    expect(await listEmails()).toHaveLength(1);
-  });
+  await runSender();
 
-  it('refuses the report of a shared athlete', async () => {
-    const athlete = await storeAthlete(database, { ownerId: 'other' });
-    sessionId = (await storeSession(database, athlete, { protocol: 'smart' })).id;
-
-    await expect(enqueueEmail()).rejects.toThrow('no report that this assessor owns');
-  });
-
-  it('counts a request as unsent work', async () => {
-    await enqueueEmail();
-
-    expect(await database.read(listUnsentWork)).toEqual(['1 unsent e-mail']);
-  });
-
-  it('does not cancel a request that is being sent', async () => {
-    await enqueueEmail();
-    const email = await database.write(claimNextEmail);
-
-    await database.write((transaction) => cancelReportEmail(transaction, email!.id));
-
-    expect(await listEmails()).toHaveLength(1);
-  });
+  expect(await listEmails()).toMatchObject([{ status: 'accepted' }]);
 });
 
-describe('sender', () => {
-  it('marks a sent request as accepted', async () => {
-    await enqueueEmail();
+it('does not send after a failed sync', async () => {
+  await enqueueEmail();
+  syncFailure = 'offline';
 
-    await runSender();
+  await runSender();
 
-    expect(await listEmails()).toMatchObject([{ status: 'accepted' }]);
+  expect(sendEmail).not.toHaveBeenCalled();
+});
+
+it('does not send before the report is uploaded', async () => {
+  await database.write((transaction) => regenerateReport(transaction, sessionId));
+  await enqueueEmail();
+
+  await runSender();
+  await syncNow();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sendEmail).not.toHaveBeenCalled();
+});
+
+it('does not send the report of a deleted session', async () => {
+  await enqueueEmail();
+  await database.write((transaction) => deleteSession(transaction, sessionId));
+
+  await runSender();
+
+  expect(sendEmail).not.toHaveBeenCalled();
+});
+
+it('retries a network failure with the same idempotency key', async () => {
+  await enqueueEmail();
+  sendEmail.mockRejectedValueOnce(NETWORK_ERROR);
+
+  await runSender(MAX_FIRST_BACKOFF_MS);
+
+  const [email] = await listEmails();
+  expect(sendEmail.mock.calls.map(([{ id }]) => id)).toEqual([email?.id, email?.id]);
+});
+
+it('waits for Retry-After, even when a sync succeeds meanwhile', async () => {
+  await enqueueEmail();
+  sendEmail.mockRejectedValue(buildRefusal(429, { code: 'rate_limited' }, 60_000));
+
+  await runSender(30_000);
+  await syncNow();
+  await jest.advanceTimersByTimeAsync(29_000);
+
+  expect(sendEmail).toHaveBeenCalledTimes(1);
+});
+
+it('sends the next request while the first keeps failing', async () => {
+  await enqueueEmail('first@example.com');
+  await enqueueEmail('second@example.com');
+  sendEmail.mockImplementation(async ({ recipient }) => {
+    if (recipient === 'first@example.com') throw NETWORK_ERROR;
   });
 
-  it('does not send after a failed sync', async () => {
-    await enqueueEmail();
-    syncFailure = 'offline';
+  await runSender(MAX_FIRST_BACKOFF_MS);
 
-    await runSender();
+  expect(await listEmails()).toMatchObject([{ status: 'accepted' }, { status: 'waiting' }]);
+});
 
-    expect(sendEmail).not.toHaveBeenCalled();
-  });
+it('resumes a request that a restart interrupted', async () => {
+  await enqueueEmail();
+  await database.write(claimNextEmail);
 
-  it('does not send before the report is uploaded', async () => {
-    await database.write((transaction) => regenerateReport(transaction, sessionId));
-    await enqueueEmail();
+  await runSender();
 
-    await runSender();
-    await syncNow();
-    await jest.advanceTimersByTimeAsync(0);
+  expect(await listEmails()).toMatchObject([{ status: 'accepted' }]);
+});
 
-    expect(sendEmail).not.toHaveBeenCalled();
-  });
+it.each([
+  ['too_large', buildRefusal(413, { code: 'body_too_large' })],
+  ['refused', buildRefusal(404, { code: 'not_found' })],
+  [
+    'recipient',
+    buildRefusal(422, {
+      code: 'invalid_request',
+      fields: [{ type: '', loc: ['body', 'recipient'], msg: '' }],
+    }),
+  ],
+])('fails a request with the reason %s', async (failureReason, error) => {
+  await enqueueEmail();
+  sendEmail.mockRejectedValue(error);
 
-  it('does not send the report of a deleted session', async () => {
-    await enqueueEmail();
-    await database.write((transaction) => deleteSession(transaction, sessionId));
+  await runSender();
 
-    await runSender();
-
-    expect(sendEmail).not.toHaveBeenCalled();
-  });
-
-  it('retries a network failure with the same idempotency key', async () => {
-    await enqueueEmail();
-    sendEmail.mockRejectedValueOnce(NETWORK_ERROR);
-
-    await runSender(MAX_FIRST_BACKOFF_MS);
-
-    const [email] = await listEmails();
-    expect(sendEmail.mock.calls.map(([{ id }]) => id)).toEqual([email?.id, email?.id]);
-  });
-
-  it('waits for Retry-After, even when a sync succeeds meanwhile', async () => {
-    await enqueueEmail();
-    sendEmail.mockRejectedValue(buildRefusal(429, { code: 'rate_limited' }, 60_000));
-
-    await runSender(30_000);
-    await syncNow();
-    await jest.advanceTimersByTimeAsync(29_000);
-
-    expect(sendEmail).toHaveBeenCalledTimes(1);
-  });
-
-  it('sends the next request while the first keeps failing', async () => {
-    await enqueueEmail('first@example.com');
-    await enqueueEmail('second@example.com');
-    sendEmail.mockImplementation(async ({ recipient }) => {
-      if (recipient === 'first@example.com') throw NETWORK_ERROR;
-    });
-
-    await runSender(MAX_FIRST_BACKOFF_MS);
-
-    expect(await listEmails()).toMatchObject([{ status: 'accepted' }, { status: 'waiting' }]);
-  });
-
-  it('resumes a request that a restart interrupted', async () => {
-    await enqueueEmail();
-    await database.write(claimNextEmail);
-
-    await runSender();
-
-    expect(await listEmails()).toMatchObject([{ status: 'accepted' }]);
-  });
-
-  it.each([
-    ['too_large', buildRefusal(413, { code: 'body_too_large' })],
-    ['refused', buildRefusal(404, { code: 'not_found' })],
-    [
-      'recipient',
-      buildRefusal(422, {
-        code: 'invalid_request',
-        fields: [{ type: '', loc: ['body', 'recipient'], msg: '' }],
-      }),
-    ],
-  ])('fails a request with the reason %s', async (failureReason, error) => {
-    await enqueueEmail();
-    sendEmail.mockRejectedValue(error);
-
-    await runSender();
-
-    expect(await listEmails()).toMatchObject([{ status: 'failed', failureReason }]);
-  });
+  expect(await listEmails()).toMatchObject([{ status: 'failed', failureReason }]);
 });

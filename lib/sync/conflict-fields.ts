@@ -1,16 +1,11 @@
 import { formatDate, formatDateTime } from '@/lib/format/dates';
 import type { Formatter } from '@/lib/format/formatter';
 import { SEX_LABELS } from '@/lib/format/profile';
+import { SESSION_STATUS_LABELS } from '@/lib/format/session-status';
 import { capitalize, formatList } from '@/lib/format/text';
 import { GESTURE_NAMES } from '@/lib/gestures';
 import { getGroupName } from '@/lib/metrics/trials';
 import type { Athlete, Session, Trial } from '@/lib/records';
-
-const STATUS_LABELS = {
-  in_progress: 'In progress',
-  completed: 'Completed',
-  abandoned: 'Abandoned',
-} as const;
 
 type Version = Athlete | Session | Trial;
 
@@ -54,7 +49,7 @@ const ATHLETE_VALUES: EditableValue<Athlete>[] = [
 ];
 
 const SESSION_VALUES: EditableValue<Session>[] = [
-  { label: 'Status', fields: ['status'], format: ({ status }) => STATUS_LABELS[status] },
+  { label: 'Status', fields: ['status'], format: ({ status }) => SESSION_STATUS_LABELS[status] },
   {
     label: 'Ended',
     fields: ['endedAt'],

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 
 import { createVerifiedAccount } from '@/dev/backend';
 import { PYTHON_PATH, SERVER_DIRECTORY } from '@/dev/backend/paths';
+import { removeDriverName } from '@/dev/backend/postgres';
 import { openSyncedPair, setUpBackend, syncInOrder } from '@/dev/testing/sync-backend';
 import { openSyncDevice } from '@/dev/testing/sync-device';
 import {
@@ -22,7 +23,7 @@ const getBackend = setUpBackend();
 /** Dumps the database, and returns the function that restores it and starts a new epoch. */
 async function backUpServer(): Promise<() => Promise<void>> {
   const { databaseUrl, startApi, stopApi } = getBackend();
-  const databaseOption = `--dbname=${databaseUrl.replace('+psycopg:', ':')}`;
+  const databaseOption = `--dbname=${removeDriverName(databaseUrl)}`;
   const { stdout: dump } = await runProgram('pg_dump', ['--format=custom', databaseOption], {
     encoding: 'buffer',
   });

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 import { startTestBackend, waitUntil, type Backend } from '@/dev/backend';
+import { removeDriverName } from '@/dev/backend/postgres';
 import { createMemoryDriver } from '@/dev/testing/memory-driver';
 import { startPostgresProxy, type PostgresProxy } from '@/dev/testing/postgres-proxy';
 import { openSyncedPair, syncInOrder } from '@/dev/testing/sync-backend';
@@ -30,7 +31,7 @@ async function interruptPush<Response>(
   send: () => Promise<Response>,
   injectFault: () => Promise<void>,
 ): Promise<Response> {
-  const client = new pg.Client(backend.databaseUrl.replace('+psycopg:', ':'));
+  const client = new pg.Client(removeDriverName(backend.databaseUrl));
   // Stopping the proxy also drops this connection.
   client.on('error', () => undefined);
   await client.connect();
@@ -79,7 +80,7 @@ it('resumes a pull after the app is killed while it applies a page', async () =>
   await phone.sync();
   const driver = await createMemoryDriver();
   let commitsUntilKill = Infinity;
-  const dyingDriver: SqlDriver = {
+  const failingDriver: SqlDriver = {
     ...driver,
     // SQLite discards a transaction that a killed process did not commit, as a rollback does.
     execute: (statements) =>
@@ -87,7 +88,7 @@ it('resumes a pull after the app is killed while it applies a page', async () =>
         ? Promise.reject(new Error('Killed'))
         : driver.execute(statements),
   };
-  const killedApp = await openSyncDevice(backend, account, { driver: dyingDriver });
+  const killedApp = await openSyncDevice(backend, account, { driver: failingDriver });
   commitsUntilKill = 1;
   await expect(killedApp.sync()).rejects.toThrow('Killed');
 

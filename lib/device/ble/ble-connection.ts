@@ -21,7 +21,7 @@ export type BleConnection = {
 
 /**
  * One connection, used once. The library keeps calling removed listeners, so every callback
- * checks `phase`, and a closed connection can never disturb its successor.
+ * checks `phase`, and a closed connection cannot affect the next one.
  */
 export function createBleConnection(
   manager: BleManager,

@@ -40,7 +40,7 @@ async function connectAndDiscover(manager: BleManager, matId: string): Promise<v
   }
 }
 
-function limitDuration(handshake: Promise<void>): Promise<void> {
+function applyHandshakeTimeout(handshake: Promise<void>): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () => reject(new Error(`Handshake exceeded ${HANDSHAKE_TIMEOUT_MS} ms`)),
@@ -59,7 +59,7 @@ export async function performHandshake(
   // Android reports its timeout as OperationCancelled, so only `isCancelled` proves a cancellation.
   for (let attemptNumber = 1; !isCancelled(); attemptNumber += 1) {
     try {
-      await limitDuration(connectAndDiscover(manager, matId));
+      await applyHandshakeTimeout(connectAndDiscover(manager, matId));
       if (!isCancelled()) return;
       await cancelConnection(manager, matId);
     } catch (error) {

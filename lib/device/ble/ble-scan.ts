@@ -27,7 +27,7 @@ export function startBleScan(manager: BleManager, listener: ScanListener): Unsub
     manager.stopDeviceScan().catch((error) => console.warn('stopDeviceScan failed', error));
   }
 
-  function fail(failure: ScanFailure): void {
+  function reportFailure(failure: ScanFailure): void {
     if (isStopped) return;
     stop();
     listener.onFailure(failure);
@@ -36,12 +36,14 @@ export function startBleScan(manager: BleManager, listener: ScanListener): Unsub
   manager
     .startDeviceScan([MAT_UUIDS.service], SCAN_OPTIONS, (error, device) => {
       if (error) {
-        fail(error.errorCode === BleErrorCode.LocationServicesDisabled ? 'locationOff' : 'failed');
+        reportFailure(
+          error.errorCode === BleErrorCode.LocationServicesDisabled ? 'locationOff' : 'failed',
+        );
       } else if (device) {
         listener.onAdvertisement(toAdvertisement(device));
       }
     })
-    .catch(() => fail('failed'));
+    .catch(() => reportFailure('failed'));
 
   return stop;
 }
