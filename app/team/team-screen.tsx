@@ -31,6 +31,7 @@ export function TeamScreen({ navigation }: TabScreenProps<'Team'>) {
     return (
       <ScreenLayout
         width={width}
+        isScrollable={isError || overview !== undefined}
         header={<TabHeader title="Team" subtitle="Rank your squad and test it in one go" />}
         refresh={refresh}
       >

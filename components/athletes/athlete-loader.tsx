@@ -17,7 +17,7 @@ export function AthleteLoader({ athleteId, children }: AthleteLoaderProps) {
 
   if (athlete) return children(athlete);
   return (
-    <ScreenLayout header={<StackHeader title="Athlete" onBack={navigation.goBack} />}>
+    <ScreenLayout isScrollable={isError} header={<StackHeader title="Athlete" onBack={navigation.goBack} />}>
       {isError ? (
         <ErrorView title="The athlete didn’t load" onRetry={refetch} />
       ) : (
