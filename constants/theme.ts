@@ -164,3 +164,13 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+/** As in the system's own text styles, large type grows less than body text, which has no limit. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  heading1: 1.3,
+  heading2: 1.7,
+  numberLarge: 1.6,
+};

@@ -29,6 +29,15 @@ it('moves on with Next step', async () => {
   expect(await screen.findByText('Step 2 of 5 · Trial 1 of 3')).toBeOnTheScreen();
 });
 
+it('does not skip the next step on a double tap of Next step', async () => {
+  const device = await openSession('smart');
+  await sendJumps(device, ...THREE_JUMPS);
+
+  await pressButton('Next step');
+
+  expect(await screen.findByRole('button', { name: 'Skip step' })).toBeDisabled();
+});
+
 it('opens the slot of the last trial again with Redo', async () => {
   const device = await openSession('smart');
   await sendJumps(device, ...THREE_JUMPS);

@@ -8,6 +8,7 @@ import { SessionLayout } from '@/components/recording/session-layout';
 import { SmartSessionBody } from '@/components/recording/smart-session-body';
 import { ActionButton, ConfirmDialog, showToast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
+import { useHasJustChanged } from '@/hooks/use-has-just-changed';
 import { useSessionRecorder } from '@/hooks/use-session-recorder';
 import type { Recording } from '@/lib/database/recordings';
 import { SMART_GESTURES, SMART_STEP_TITLES, type SmartGesture } from '@/lib/gestures';
@@ -30,6 +31,7 @@ function SmartSession({ recording }: { recording: Recording }) {
   const isStepComplete = useStore(recorder.store, ({ trials, target }) =>
     isTargetComplete(trials, target),
   );
+  const isNewStep = useHasJustChanged(stepIndex);
   const gesture = SMART_GESTURES[stepIndex] ?? SMART_GESTURES[0];
   const nextGesture = SMART_GESTURES[stepIndex + 1];
 
@@ -61,6 +63,7 @@ function SmartSession({ recording }: { recording: Recording }) {
           variant="outlined"
           icon="play-skip-forward-outline"
           label="Skip step"
+          isDisabled={isNewStep}
           onPress={skipStep}
         />
       );

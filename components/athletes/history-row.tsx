@@ -5,6 +5,7 @@ import { ProtocolBadge } from '@/components/results/protocol-badge';
 import { AppText, Badge, Icon, MeasureValue, PanelRow, Touchable } from '@/components/ui';
 import { size, spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { SessionSummary } from '@/lib/database/session-history';
 import { formatDateTime, formatShortDate } from '@/lib/format/dates';
 import { capitalize, formatCount } from '@/lib/format/text';
@@ -31,6 +32,7 @@ export const HistoryRow = memo(function HistoryRow({
   onPress,
 }: HistoryRowProps) {
   const formatter = useFormatter();
+  const hasLargeText = useHasLargeText();
   const { id, protocol, status, startedAt, keyResult } = session;
   const statusBadge = STATUS_BADGES[status];
   const label = [
@@ -62,7 +64,7 @@ export const HistoryRow = memo(function HistoryRow({
               {describeTrials(session)}
             </AppText>
           )}
-          <View style={styles.result}>
+          <View style={[styles.result, hasLargeText && styles.resultLine]}>
             {statusBadge && <Badge {...statusBadge} />}
             {!statusBadge && (
               <>
@@ -126,5 +128,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: 6,
   },
+  resultLine: { flexBasis: '100%', justifyContent: 'flex-start' },
   resultName: { flexShrink: 1 },
 });

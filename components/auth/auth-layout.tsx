@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SUBMIT_BUTTON_MARGIN } from '@/components/auth/input-props';
 import { AppText, Icon, IconButton, Logo, ScreenLayout } from '@/components/ui';
-import { size, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, size, spacing } from '@/constants/theme';
 
 type AuthLayoutProps = {
   title: string;
@@ -25,7 +25,11 @@ export function AuthLayout({ title, message, onBack, children }: AuthLayoutProps
       </View>
       <View style={styles.brand}>
         <Logo />
-        <AppText color="textSecondary" align="center">
+        <AppText
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {'Jump testing for coaches\nand physiotherapists'}
         </AppText>
       </View>

@@ -6,7 +6,7 @@ import { BatteryLevel } from '@/components/mat/battery-level';
 import { BusyLabel } from '@/components/mat/busy-label';
 import { ConnectionLostNotice } from '@/components/mat/connection-lost-notice';
 import { getContactAppearance } from '@/components/mat/contact-appearance';
-import { ActionButton, AppText, Badge, Icon, Panel } from '@/components/ui';
+import { ActionButton, AppText, Badge, CompactText, Icon, Panel } from '@/components/ui';
 import { size, spacing, type Tone } from '@/constants/theme';
 import { useMatConnection, useMatState } from '@/context/mat-context';
 import { useServices } from '@/context/services-context';
@@ -101,18 +101,20 @@ function BannerRow({ tone, title, detail, children }: BannerRowProps) {
 
   return (
     <Panel rail={tone} isPadded={false} style={styles.banner}>
-      <Icon name="bluetooth" size={18} color={tones[tone].text} />
-      <View accessible aria-live="polite" style={styles.texts}>
-        <AppText variant="smallBold" numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
-        {detail !== undefined && (
-          <AppText variant="footnote" color="textSecondary">
-            {detail}
+      <CompactText>
+        <Icon name="bluetooth" size={18} color={tones[tone].text} />
+        <View accessible aria-live="polite" style={styles.texts}>
+          <AppText variant="smallBold" numberOfLines={1} style={styles.title}>
+            {title}
           </AppText>
-        )}
-      </View>
-      {children}
+          {detail !== undefined && (
+            <AppText variant="footnote" color="textSecondary">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {children}
+      </CompactText>
     </Panel>
   );
 }

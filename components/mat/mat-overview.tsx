@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   header: {
     minHeight: size.touchTarget,
     alignContent: 'center',
-    marginTop: 0,
-    marginBottom: -spacing.lg,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
   },
 });

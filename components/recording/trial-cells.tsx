@@ -10,7 +10,7 @@ import { MISSING_VALUE } from '@/lib/format/formatter';
 /** Height, flight, contact, energy and Q, in proportion to their longest values. */
 const COLUMN_WEIGHTS = [0.9, 0.9, 1.05, 1.25, 1];
 /** Seven columns cannot wrap, so their text grows only this much. */
-const MAX_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.1;
 
 type TrialCellsProps = {
   /** The trial number, or a word such as "Mean". */

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '@/components/ui';
+import { AppText, CompactText, Icon, Touchable } from '@/components/ui';
 import { radius, size, spacing, type ColorName, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -32,22 +32,24 @@ export function OpenTrialSlot({ number, status }: { number: number; status: Open
       aria-label={`Trial ${number}: ${caption}`}
       style={[styles.slot, styles[style]]}
     >
-      <AppText variant="overline" color={color} align="center">
-        Trial {number}
-      </AppText>
-      <View style={styles.value}>
-        <AppText
-          variant="heading2"
-          color={status === 'waiting' ? color : 'textPrimary'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {title}
+      <CompactText>
+        <AppText variant="overline" color={color} align="center">
+          Trial {number}
         </AppText>
-      </View>
-      <AppText variant="footnote" color={color} align="center">
-        {caption}
-      </AppText>
+        <View style={styles.value}>
+          <AppText
+            variant="heading2"
+            color={status === 'waiting' ? color : 'textPrimary'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {title}
+          </AppText>
+        </View>
+        <AppText variant="footnote" color={color} align="center">
+          {caption}
+        </AppText>
+      </CompactText>
     </View>
   );
 }
@@ -75,28 +77,30 @@ export function RecordedTrialSlot({ number, trial, highlight, onRedo }: Recorded
       onPress={onRedo}
       style={[styles.slot, highlight === 'suspect' && styles.suspect]}
     >
-      <View style={styles.heading}>
-        <AppText variant="overline" color="textTertiary">
-          Trial {number}
-        </AppText>
-        <Icon name="refresh" size={12} color="textTertiary" />
-      </View>
-      <View style={styles.value}>
-        <AppText
-          variant="display"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={isNarrow && styles.narrowHeight}
-        >
-          {formatter.formatHeight(trial.heightCm)}
-          <AppText variant="footnote" color="textTertiary" style={styles.unit}>
-            {` ${formatter.heightUnit}`}
+      <CompactText>
+        <View style={styles.heading}>
+          <AppText variant="overline" color="textTertiary">
+            Trial {number}
           </AppText>
+          <Icon name="refresh" size={12} color="textTertiary" />
+        </View>
+        <View style={styles.value}>
+          <AppText
+            variant="display"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={isNarrow && styles.narrowHeight}
+          >
+            {formatter.formatHeight(trial.heightCm)}
+            <AppText variant="footnote" color="textTertiary" style={styles.unit}>
+              {` ${formatter.heightUnit}`}
+            </AppText>
+          </AppText>
+        </View>
+        <AppText variant="footnote" color={caption.color} align="center">
+          {caption.text}
         </AppText>
-      </View>
-      <AppText variant="footnote" color={caption.color} align="center">
-        {caption.text}
-      </AppText>
+      </CompactText>
     </Touchable>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Panel } from '@/components/ui';
 import { spacing, type Tone } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 type ReportPanelProps = {
   title: string;
@@ -24,10 +25,12 @@ export function ReportPanel({
   trailing,
   children,
 }: ReportPanelProps) {
+  const isStacked = useHasLargeText();
+
   return (
     <Panel role="group" aria-label={title} rail={rail} style={styles.panel}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
+      <View style={isStacked ? styles.stackedHeader : styles.header}>
+        <View style={[styles.titles, !isStacked && styles.inlineTitles]}>
           <AppText
             variant={isMinor ? 'paragraphBold' : 'heading2'}
             role="heading"
@@ -47,8 +50,9 @@ export function ReportPanel({
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedHeader: { gap: spacing.xs },
+  inlineTitles: { flex: 1 },
   titles: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

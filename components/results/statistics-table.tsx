@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Separator } from '@/components/ui';
 import { fontFamily, size, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 export type StatisticsRow = {
   key: string;
@@ -22,7 +23,7 @@ type StatisticsTableProps = {
   isProminent?: boolean;
 };
 
-/** Named rows of three numbers, for a `Panel` without padding. */
+/** Named rows of three numbers, for a `Panel` without padding. With large text, a name has its own line. */
 export function StatisticsTable({
   nameHeading,
   valueHeadings,
@@ -30,12 +31,16 @@ export function StatisticsTable({
   emphasizedIndex = 0,
   isProminent = false,
 }: StatisticsTableProps) {
+  const isStacked = useHasLargeText();
+
   return (
     <>
       <View aria-hidden style={styles.header}>
-        <AppText variant="footnote" color="textTertiary" style={styles.name}>
-          {nameHeading}
-        </AppText>
+        {!isStacked && (
+          <AppText variant="footnote" color="textTertiary" style={styles.name}>
+            {nameHeading}
+          </AppText>
+        )}
         {valueHeadings.map((heading) => (
           <AppText
             key={heading}
@@ -55,9 +60,9 @@ export function StatisticsTable({
             accessible
             role="group"
             aria-label={describeRow(name, valueHeadings, values)}
-            style={styles.row}
+            style={[styles.row, isStacked && styles.stackedRow]}
           >
-            <View style={styles.name}>
+            <View style={isStacked ? styles.stackedName : styles.name}>
               <AppText variant={isProminent ? 'paragraphBold' : 'smallBold'}>{name}</AppText>
               {detail}
             </View>
@@ -99,6 +104,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   name: { flex: 2, gap: spacing.sm },
+  stackedRow: { flexWrap: 'wrap', rowGap: spacing.sm },
+  stackedName: { width: '100%', gap: spacing.sm },
   value: { flex: 1, minWidth: 55 },
   prominent: { fontSize: 19, lineHeight: 24 },
   emphasized: { fontFamily: fontFamily.monoSemiBold },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Panel, Pictogram, SectionHeader, SegmentedControl } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { SMART_STEP_TITLES } from '@/lib/gestures';
 import {
   getKeyGesture,
@@ -17,6 +18,7 @@ type ProtocolPickerProps = { protocol: TeamProtocol; onChange: (protocol: TeamPr
 
 export function ProtocolPicker({ protocol, onChange }: ProtocolPickerProps) {
   const isSmart = protocol === 'smart';
+  const hasLargeText = useHasLargeText();
 
   return (
     <>
@@ -29,9 +31,11 @@ export function ProtocolPicker({ protocol, onChange }: ProtocolPickerProps) {
         onChange={onChange}
       />
       <Panel style={styles.description}>
-        <View style={styles.pictogram}>
-          <Pictogram gesture={getKeyGesture(protocol)} maxWidth={PICTOGRAM_WIDTH} />
-        </View>
+        {!hasLargeText && (
+          <View style={styles.pictogram}>
+            <Pictogram gesture={getKeyGesture(protocol)} maxWidth={PICTOGRAM_WIDTH} />
+          </View>
+        )}
         <View style={styles.texts}>
           <AppText variant="paragraphBold">
             {isSmart ? 'Smart protocol' : SMART_STEP_TITLES[protocol]}

@@ -1,4 +1,5 @@
 import { ActionButton, ButtonRow } from '@/components/ui';
+import { useHasJustChanged } from '@/hooks/use-has-just-changed';
 import type { TeamTest } from '@/lib/database/schema/team-tests';
 import type { TurnChange } from '@/lib/team/turns';
 
@@ -10,6 +11,7 @@ type TurnButtonsProps = {
 
 /** The ways past an athlete who is not jumping. */
 export function TurnButtons({ test, hasResult, onChange }: TurnButtonsProps) {
+  const isNewTurn = useHasJustChanged(test.queue[0]);
   const buttonProps = { isCompact: true, variant: 'outlined' } as const;
 
   return (
@@ -18,13 +20,14 @@ export function TurnButtons({ test, hasResult, onChange }: TurnButtonsProps) {
         {...buttonProps}
         icon="person-remove-outline"
         label="Absent"
+        isDisabled={isNewTurn}
         onPress={() => onChange({ type: 'absent' })}
       />
       <ActionButton
         {...buttonProps}
         icon="time-outline"
         label="Later"
-        isDisabled={test.queue.length < 2}
+        isDisabled={isNewTurn || test.queue.length < 2}
         onPress={() => onChange({ type: 'later' })}
       />
       {test.protocol === 'smart' && (
@@ -33,7 +36,7 @@ export function TurnButtons({ test, hasResult, onChange }: TurnButtonsProps) {
           icon="play-skip-forward-outline"
           label="Skip"
           aria-label="Skip this step for this athlete"
-          isDisabled={hasResult}
+          isDisabled={isNewTurn || hasResult}
           onPress={() => onChange({ type: 'next' })}
         />
       )}

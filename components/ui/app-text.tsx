@@ -1,6 +1,14 @@
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { typography, type ColorName, type TextVariant, type Theme } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/components/ui/compact-text';
+import {
+  maxFontScales,
+  typography,
+  type ColorName,
+  type TextVariant,
+  type Theme,
+} from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
 
 type AppTextProps = TextProps & {
@@ -17,9 +25,11 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const colorStyles = useStyles(createColorStyles);
+  const maxFontScale = useContext(MaxFontScaleContext) ?? maxFontScales[variant];
 
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
     />

@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
+import { CompactText } from '@/components/ui/compact-text';
 import { DiscardLayer } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
@@ -69,14 +70,16 @@ export function BottomSheet({
       >
         <View style={styles.header}>
           <View style={styles.titles}>
-            <AppText variant="heading2" role="heading" numberOfLines={2}>
-              {title}
-            </AppText>
-            {subtitle !== undefined && (
-              <AppText variant="small" color="textSecondary" numberOfLines={2}>
-                {subtitle}
+            <CompactText>
+              <AppText variant="heading2" role="heading" numberOfLines={2}>
+                {title}
               </AppText>
-            )}
+              {subtitle !== undefined && (
+                <AppText variant="small" color="textSecondary" numberOfLines={2}>
+                  {subtitle}
+                </AppText>
+              )}
+            </CompactText>
           </View>
           <IconButton icon="close" label="Close" onPress={requestClose} />
         </View>
@@ -87,7 +90,11 @@ export function BottomSheet({
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && (
+          <View style={styles.content}>
+            <CompactText>{footer}</CompactText>
+          </View>
+        )}
       </View>
       {isConfirming && <DiscardLayer onConfirm={discardChanges} onCancel={keepEditing} />}
     </Overlay>

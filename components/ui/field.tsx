@@ -95,7 +95,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     field: { gap: 6 },
     labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-    error: { flexDirection: 'row', gap: 6 },
+    error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     errorText: { flex: 1 },
     // The padding gives way to the wider error edge, so that the content does not move.
     box: {

@@ -7,6 +7,7 @@ export { BottomSheet } from './bottom-sheet';
 export { ButtonRow } from './button-row';
 export { Canvas } from './canvas';
 export { ChipRow, ChoiceChip } from './choice-chip';
+export { CompactText } from './compact-text';
 export { ConfirmDialog, DiscardDialog } from './confirm-dialog';
 export { ErrorView } from './error-view';
 export { Field, FieldBox, FieldError } from './field';

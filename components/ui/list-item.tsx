@@ -7,6 +7,7 @@ import { Rail } from '@/components/ui/rail';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing, type ColorName, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 type ListItemProps = Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked'> & {
   title: string;
@@ -37,22 +38,25 @@ export function ListItem({
   ...accessibilityProps
 }: ListItemProps) {
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const style = [styles.item, isSelected && styles.selected];
 
   const content = (
     <>
       {leading}
-      <View style={styles.titles}>
-        <AppText variant="paragraphBold" color={titleColor} numberOfLines={numberOfLines}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="small" color="textSecondary" numberOfLines={numberOfLines}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.titles, hasLargeText && styles.wideTitles]}>
+          <AppText variant="paragraphBold" color={titleColor} numberOfLines={numberOfLines}>
+            {title}
           </AppText>
-        )}
+          {subtitle !== undefined && (
+            <AppText variant="small" color="textSecondary" numberOfLines={numberOfLines}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textTertiary" />}
       {isSelected && <Rail tone="primary" />}
     </>
@@ -87,5 +91,15 @@ const createStyles = ({ tones }: Theme) =>
       padding: spacing.md,
     },
     selected: { backgroundColor: tones.primary.tint },
-    titles: { flex: 1 },
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.md,
+      rowGap: spacing.xs,
+    },
+    titles: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+    // Moves a trailing badge or button to its own line.
+    wideTitles: { flexBasis: 200 },
   });

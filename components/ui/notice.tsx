@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton, type ButtonAction } from '@/components/ui/action-button';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Panel } from '@/components/ui/panel';
-import { spacing, type Tone } from '@/constants/theme';
+import { spacing, typography, type Tone } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
@@ -16,6 +16,9 @@ export const TONE_ICONS: Record<Tone, IconName> = {
   caution: 'alert-circle',
   critical: 'warning',
 };
+
+/** With less room, the action moves below the message. */
+const MIN_CONTENT_WIDTH = 180;
 
 type NoticeProps = {
   tone?: Tone;
@@ -37,12 +40,20 @@ export function Notice({
   children,
 }: NoticeProps) {
   const color = useTheme().tones[tone].text;
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Panel rail={tone} tint={tone} style={styles.panel}>
       <View style={styles.row}>
-        <View accessible role="alert" aria-live="polite" style={styles.content}>
-          <Icon name={icon} color={color} />
+        <View
+          accessible
+          role="alert"
+          aria-live="polite"
+          style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+        >
+          <View style={[styles.icon, { height: typography.small.lineHeight * fontScale }]}>
+            <Icon name={icon} color={color} />
+          </View>
           <View style={styles.texts}>
             {title !== undefined && (
               <AppText variant="smallBold" color={color}>
@@ -68,7 +79,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 180, flexDirection: 'row', gap: spacing.sm },
+  content: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.sm },
+  icon: { justifyContent: 'center' },
   texts: { flex: 1 },
   action: { marginVertical: -spacing.sm },
 });

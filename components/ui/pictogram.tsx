@@ -8,7 +8,7 @@ import { COUNTERMOVEMENT_JUMP_LEFT_SVG } from '@/assets/artwork/countermovement-
 import { COUNTERMOVEMENT_JUMP_RIGHT_SVG } from '@/assets/artwork/countermovement-jump-right';
 import { SQUAT_JUMP_SVG } from '@/assets/artwork/squat-jump';
 import { AppText } from '@/components/ui/app-text';
-import { spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
 import { SMART_STEP_TITLES, type SmartGesture } from '@/lib/gestures';
 
@@ -45,7 +45,13 @@ export const Pictogram = memo(function Pictogram({
       {hasCaptions && (
         <View style={styles.captions}>
           {captions.map((caption) => (
-            <AppText key={caption} variant="smallBold" align="center" style={styles.caption}>
+            <AppText
+              key={caption}
+              variant="smallBold"
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.caption}
+            >
               {caption}
             </AppText>
           ))}

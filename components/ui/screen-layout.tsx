@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 
 import { Canvas } from '@/components/ui/canvas';
+import { CompactText } from '@/components/ui/compact-text';
 import { useBottomInset } from '@/components/ui/use-bottom-inset';
 import { size, spacing } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
@@ -55,7 +56,11 @@ export function ScreenLayout({
 
   return (
     <Canvas>
-      {header && <View style={column}>{header}</View>}
+      {header && (
+        <View style={column}>
+          <CompactText>{header}</CompactText>
+        </View>
+      )}
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -83,7 +88,7 @@ export function ScreenLayout({
           offset={{ opened: Math.max(bottomInset - spacing.md, 0) }}
           onLayout={(event) => setActionBarHeight(event.nativeEvent.layout.height)}
         >
-          {actionBar}
+          <CompactText>{actionBar}</CompactText>
         </KeyboardStickyView>
       )}
     </Canvas>

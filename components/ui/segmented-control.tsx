@@ -5,6 +5,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { radius, size, spacing, type Theme } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useStyles } from '@/context/theme-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 type SegmentedControlProps<Value extends string> = {
   /** The name of the group that screen readers announce. */
@@ -28,6 +29,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles(createStyles);
   const { haptics } = useServices();
+  const hasLargeText = useHasLargeText();
 
   function selectValue(selectedValue: Value) {
     haptics.play('selection');
@@ -35,7 +37,11 @@ export function SegmentedControl<Value extends string>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, hasLargeText && styles.wrapping, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -46,7 +52,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => selectValue(option.value)}
             style={[
               styles.segment,
-              isProportional ? styles.proportional : styles.equal,
+              isProportional || hasLargeText ? styles.proportional : styles.equal,
               isSelected && styles.selected,
             ]}
           >
@@ -83,6 +89,7 @@ const createStyles = ({ colors, tones }: Theme) =>
       borderWidth: size.edge,
       borderColor: colors.transparent,
     },
+    wrapping: { flexWrap: 'wrap' },
     equal: { flex: 1 },
     proportional: { flexGrow: 1, flexShrink: 1, minWidth: size.touchTarget },
     selected: { borderColor: colors.primary, backgroundColor: tones.primary.tint },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { CompactText } from '@/components/ui/compact-text';
 import { radius, size, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
 
@@ -11,20 +12,22 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
   const styles = useStyles(createStyles);
 
   return (
-    <View style={styles.header}>
-      <View style={styles.rail} />
-      <View style={styles.titles}>
-        <AppText variant="heading1" role="heading">
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="small" color="textSecondary" numberOfLines={2}>
-            {subtitle}
+    <CompactText>
+      <View style={styles.header}>
+        <View style={styles.rail} />
+        <View style={styles.titles}>
+          <AppText variant="heading1" role="heading">
+            {title}
           </AppText>
-        )}
+          {subtitle !== undefined && (
+            <AppText variant="small" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+    </CompactText>
   );
 }
 

@@ -47,7 +47,7 @@ export function hideActionToast(): void {
 
 function ToastPanel({ message, tone = 'primary', action }: ToastContent) {
   const styles = useStyles(createStyles);
-  const color = useTheme().tones[tone].text;
+  const { text, mark } = useTheme().tones[tone];
 
   function runAction() {
     Toast.hide();
@@ -56,8 +56,8 @@ function ToastPanel({ message, tone = 'primary', action }: ToastContent) {
 
   return (
     <View style={styles.container}>
-      <Panel rail={tone} style={styles.panel}>
-        <Icon name={TONE_ICONS[tone]} color={color} />
+      <Panel rail={tone} tint={tone} style={[styles.panel, { borderColor: mark }]}>
+        <Icon name={TONE_ICONS[tone]} color={text} />
         <AppText role="alert" variant="small" style={styles.message}>
           {message}
         </AppText>
@@ -108,7 +108,6 @@ const createStyles = ({ colors }: Theme) =>
       gap: spacing.sm,
       paddingVertical: spacing.xs,
       backgroundColor: colors.panelSolid,
-      borderColor: colors.outline,
     },
     message: { flex: 1, paddingVertical: spacing.sm },
   });

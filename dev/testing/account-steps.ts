@@ -6,8 +6,9 @@ export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** Waits until the button is enabled. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function pressDialogButton(dialogTitle: string, name: string): Promise<void> {

@@ -95,6 +95,11 @@ test('sharing', async ({ device, page, account, backend, captureScreen }) => {
   await getButton(page, 'Share with colleague').click();
   await captureScreen('share-empty');
 
+  await fillFields(page, { 'Colleague’s e-mail': colleague.email });
+  await getButton(page, 'Close').click();
+  await captureScreen('share-discard');
+  await getButton(page, 'Keep editing').click();
+
   for (const email of [colleague.email, 'maria.fernandez-ortega@physiotherapy.example.com']) {
     await fillFields(page, { 'Colleague’s e-mail': email });
     await getButton(page, 'Share athlete').click();

@@ -67,6 +67,9 @@ test('a new account', async ({ device, account, page, captureScreen }) => {
 
   await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
   await page.getByRole('textbox', { name: 'Body mass' }).fill('72,5');
+  await page.locator('input[type=date]').fill('2003-03-14');
+  await captureScreen('athlete-form-filled');
+
   await getButton(page, 'Close').click();
   await captureScreen('athlete-form-discard');
 

@@ -31,7 +31,7 @@ export default defineConfig<DeviceOptions & ScreenshotOptions>(baseConfig, {
   // The app follows the emulated colour scheme, so one run of a test captures both themes.
   use: { theme: 'auto', colorScheme: 'dark' },
   projects: [
-    { name: 'phone', use: { ...PHONE, ...AUDIT, deviceScaleFactor: 1.5 } },
+    { name: 'phone', use: { ...PHONE, ...AUDIT, deviceScaleFactor: 2 } },
     { name: 'tablet', use: { ...TABLET, ...AUDIT } },
     { name: 'small', use: SMALL_PHONE },
     { name: 'large-text', use: { ...PHONE, ...DOUBLE_FONT_SIZE } },

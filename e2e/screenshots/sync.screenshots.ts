@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { buildRosterCsv } from '@/dev/testing/rosters';
 import { openSyncDevice } from '@/dev/testing/sync-device';
 import { addAthlete, addSession, editAthlete } from '@/dev/testing/sync-steps';
 import { fillFields, getAthleteRow, getButton } from '@/e2e/support/form-steps';
 import { pairMat, runManualSession } from '@/e2e/support/recording-steps';
+import { chooseRosterFile, createCsvFile } from '@/e2e/support/roster-steps';
 import { deleteAthlete } from '@/lib/database/athletes';
 
 import { expect, test } from './fixtures';
@@ -82,6 +84,20 @@ test('offline work and its conflicts', async ({
   await page.getByText(/^This athlete wasn’t deleted/).scrollIntoViewIfNeeded();
   await getButton(page, 'Restore').last().scrollIntoViewIfNeeded();
   await captureScreen('conflicts-end');
+});
+
+test('a long upload', async ({ device, page, account, captureScreen }) => {
+  // The first batch is answered. The second stays pending, which holds the progress still.
+  await page.route('**/sync/push', () => undefined);
+  await page.route('**/sync/push', (route) => route.continue(), { times: 1 });
+  await device.signIn(account);
+  await getButton(page, 'Import roster').click();
+  await chooseRosterFile(page, createCsvFile(buildRosterCsv(1200)));
+  await getButton(page, 'Import 1200 athletes').click();
+
+  await device.openTab('Settings');
+  await page.getByRole('progressbar', { name: 'Upload progress' }).scrollIntoViewIfNeeded();
+  await captureScreen('backup-uploading');
 });
 
 test('a rejected change', async ({ seededDevice: device, page, captureScreen }) => {
