@@ -18,6 +18,7 @@ export async function upsertRows<Type extends RecordType>(
   type: Type,
   rows: StoredRecord<Type>[],
 ): Promise<void> {
+  if (rows.length === 0) return;
   const table = RECORD_TABLES[type];
   const columns = Object.entries(getTableColumns(table));
   const columnNames = columns.map(([key]) => `"${toSnakeCase(key)}"`);

@@ -16,6 +16,8 @@ export type PushBatch = {
   entries: QueueEntry[];
   /** An entry with a higher sequence was edited after the batch was read. */
   lastSequence: number;
+  /** No entry followed the batch when it was read. */
+  isLast: boolean;
 };
 
 /** Reads the oldest waiting changes that fit in one request. */
@@ -37,6 +39,7 @@ export async function readPushBatch(reader: Reader, afterPosition: number): Prom
     request: { deviceId, epoch, since: cursor, changes },
     entries: entries.slice(0, changes.length),
     lastSequence,
+    isLast: changes.length === entries.length && entries.length < MAX_CHANGE_COUNT,
   };
 }
 

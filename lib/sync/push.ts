@@ -32,16 +32,16 @@ export async function pushQueue(
   }
 
   let answered: AnsweredBatch | undefined;
-  let nextBatch = await readBatchAfter();
-  while (nextBatch.entries.length > 0) {
-    const batch = nextBatch;
+  let nextBatch: PushBatch | null = await readBatchAfter();
+  while (nextBatch && nextBatch.entries.length > 0) {
+    const batch: PushBatch = nextBatch;
     // The batch was read before the previous answer, which can hold the epoch and a cursor.
     const epoch = answered?.response.epoch ?? batch.request.epoch;
     const since = answered?.response.nextSince ?? batch.request.since;
     try {
       const [response, followingBatch] = await awaitBoth(
         api.push({ ...batch.request, epoch, since }, signal),
-        storeAnswer(answered).then(() => readBatchAfter(batch)),
+        storeAnswer(answered).then(() => (batch.isLast ? null : readBatchAfter(batch))),
       );
       answered = { batch, response };
       nextBatch = followingBatch;

@@ -69,6 +69,8 @@ def delete_records(db: Session, keys: Collection[RecordKey]) -> None:
 def insert_records(db: Session, records: Collection[StoredRecord]) -> None:
     """COPY is about twice as fast as one INSERT that unpacks the rows from JSON."""
     connection = cast(psycopg.Connection, db.connection().connection.driver_connection)
+    # Nearly all records have the same time, and formatting it costs more than the rest of a row.
+    timestamps = {time: time.isoformat() for time in {record.changed_at for record in records}}
     with connection.cursor() as cursor, cursor.copy(COPY_RECORDS) as copy:
         for record in records:
             copy.write_row(
@@ -79,7 +81,7 @@ def insert_records(db: Session, records: Collection[StoredRecord]) -> None:
                     record.athlete_id,
                     record.session_id,
                     to_json(record.content).decode() if record.content else None,
-                    record.changed_at,
+                    timestamps[record.changed_at],
                     record.device_id,
                     to_json(record.sequences).decode(),
                 )
