@@ -9,20 +9,20 @@ import { readPushBatch, type PushBatch } from '@/lib/sync/push-batch';
 import { applyResults } from '@/lib/sync/push-results';
 import type { PushedChange, SyncTarget } from '@/lib/sync/types';
 
-type AnsweredBatch = { batch: PushBatch; response: PushResponse };
+type AcknowledgedBatch = { batch: PushBatch; response: PushResponse };
 
 /**
  * Sends the queue once from start to end, or until the server refuses a batch. One request is in
- * flight at a time; meanwhile the previous answer is stored and the next batch is read.
- * Resolves to true when the last answer showed that there is nothing to pull.
+ * flight at a time; meanwhile the previous response is stored and the next batch is read.
+ * Resolves to true when the last response showed that there is nothing to pull.
  */
 export async function pushQueue(
   { database, api, signal }: SyncTarget,
   onAcknowledged: (changeCount: number) => void,
 ): Promise<boolean> {
-  async function storeAnswer(answered?: AnsweredBatch) {
-    if (!answered) return;
-    const { batch, response } = answered;
+  async function storeResponse(acknowledged?: AcknowledgedBatch) {
+    if (!acknowledged) return;
+    const { batch, response } = acknowledged;
     await database.write((transaction) => applyResults(transaction, batch, response), 'sync');
     onAcknowledged(batch.entries.length);
   }
@@ -31,19 +31,19 @@ export async function pushQueue(
     return database.read((reader) => readPushBatch(reader, batch?.entries.at(-1)?.position ?? 0));
   }
 
-  let answered: AnsweredBatch | undefined;
+  let acknowledged: AcknowledgedBatch | undefined;
   let nextBatch: PushBatch | null = await readBatchAfter();
   while (nextBatch && nextBatch.entries.length > 0) {
     const batch: PushBatch = nextBatch;
-    // The batch was read before the previous answer, which can hold the epoch and a cursor.
-    const epoch = answered?.response.epoch ?? batch.request.epoch;
-    const since = answered?.response.nextSince ?? batch.request.since;
+    // The batch was read before the previous response, which can hold the epoch and a cursor.
+    const epoch = acknowledged?.response.epoch ?? batch.request.epoch;
+    const since = acknowledged?.response.nextSince ?? batch.request.since;
     try {
       const [response, followingBatch] = await awaitBoth(
         api.push({ ...batch.request, epoch, since }, signal),
-        storeAnswer(answered).then(() => (batch.isLast ? null : readBatchAfter(batch))),
+        storeResponse(acknowledged).then(() => (batch.isLast ? null : readBatchAfter(batch))),
       );
-      answered = { batch, response };
+      acknowledged = { batch, response };
       nextBatch = followingBatch;
     } catch (error) {
       const body = error instanceof ApiError ? error.body : null;
@@ -52,8 +52,8 @@ export async function pushQueue(
       return false;
     }
   }
-  await storeAnswer(answered);
-  return Boolean(answered?.response.nextSince);
+  await storeResponse(acknowledged);
+  return Boolean(acknowledged?.response.nextSince);
 }
 
 /** The server applied none of the batch. */

@@ -13,7 +13,7 @@ export type KeptSession = { session: Session; trials: Trial[] };
 export const syncState = sqliteTable('sync_state', {
   deviceId: text().primaryKey(),
   lastSequence: integer().notNull(),
-  /** The `nextSince` of the last applied pull page or push answer. */
+  /** The `nextSince` of the last applied pull page or push response. */
   cursor: text(),
   /** Changes when the server is restored from a backup; null until the first response. */
   epoch: text(),
