@@ -1,12 +1,17 @@
 import { useAccountDatabases, useAuth } from '@/context/auth-context';
 import { useDatabase } from '@/context/database-context';
+import { useServices } from '@/context/services-context';
 import { useSyncEngine } from '@/context/sync-context';
 import type { Reader } from '@/lib/database/database';
 
-/** Returns a function that stops sync, signs out, closes the account's file and can remove it. */
+/**
+ * Returns a function that stops sync, signs out, removes exported and picked files, closes the
+ * account's file and can remove it.
+ */
 export function useEndAccountSession(): (
   canRemoveFile: (reader: Reader) => Promise<boolean>,
 ) => Promise<void> {
+  const { files } = useServices();
   const auth = useAuth();
   const databases = useAccountDatabases();
   const database = useDatabase();
@@ -25,6 +30,6 @@ export function useEndAccountSession(): (
       syncEngine.start();
       throw error;
     }
-    await databases.close(database, { removesFile });
+    await Promise.all([databases.close(database, { removesFile }), files.removeCachedFiles()]);
   };
 }

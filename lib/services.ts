@@ -89,6 +89,8 @@ export type Files = {
   appendToForm(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
   /** Reads a bundled asset, given the value of its import. */
   readAssetBase64(assetModule: number): Promise<string>;
+  /** Removes every picked file, written text file and rendered PDF. */
+  removeCachedFiles(): Promise<void>;
 };
 
 export type PdfRenderer = {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressDialogButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, TEST_LOGIN } from '@/dev/testing/render-app';
@@ -23,6 +23,15 @@ it('erases the account and its file', async () => {
   await screen.findByText('Your account was deleted');
   expect(server.accounts.findAccount(TEST_LOGIN.email)).toBeUndefined();
   expect(services.databaseFiles.listFileNames()).toEqual([]);
+});
+
+it('erases exported files', async () => {
+  const { services } = await renderDeleteAccount();
+  await services.pdfRenderer.renderPdf('<p>Nora Vidal</p>', 'report.pdf');
+
+  await submitDeletion(TEST_LOGIN.password);
+
+  await waitFor(() => expect(services.fileContents.size).toBe(0));
 });
 
 it('reports a wrong password', async () => {

@@ -60,6 +60,16 @@ describe('sign-out', () => {
     await waitFor(() => expect(device.services.databaseFiles.listFileNames()).toEqual([]));
   });
 
+  it('removes exported files even when the account’s file is kept', async () => {
+    const device = await createOfflineDeviceWithUnsentAthlete();
+    await device.services.pdfRenderer.renderPdf('<p>Nora Vidal</p>', 'report.pdf');
+    await renderSettings(device);
+
+    await signOut();
+
+    await waitFor(() => expect(device.services.fileContents.size).toBe(0));
+  });
+
   it('warns about unsent changes', async () => {
     await renderSettings(await createOfflineDeviceWithUnsentAthlete());
 

@@ -3,8 +3,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { Files, LocalFile } from '@/lib/services';
 
+const objectUrls: string[] = [];
+
 export function createObjectFile(blob: Blob, name: string): LocalFile {
-  return { uri: URL.createObjectURL(blob), name, mimeType: blob.type };
+  const uri = URL.createObjectURL(blob);
+  objectUrls.push(uri);
+  return { uri, name, mimeType: blob.type };
 }
 
 async function fetchBlob(url: string): Promise<Blob> {
@@ -49,5 +53,9 @@ export const browserFiles: Files = {
 
   async readAssetBase64(assetModule) {
     return readBase64(await fetchBlob(Asset.fromModule(assetModule).uri));
+  },
+
+  async removeCachedFiles() {
+    objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
   },
 };

@@ -6,11 +6,29 @@ const fileContents = new Map<string, string>();
 const directoryUris = new Set(['file:///cache']);
 
 class Directory {
-  constructor(readonly uri: string) {}
+  readonly uri: string;
 
-  create(): void {
-    if (directoryUris.has(this.uri)) throw new Error(`Directory exists: uri=${this.uri}`);
+  constructor(...parts: string[]) {
+    this.uri = parts.join('/');
+  }
+
+  get exists(): boolean {
+    return directoryUris.has(this.uri) || this.listFileUris().length > 0;
+  }
+
+  create({ idempotent = false } = {}): void {
+    if (this.exists && !idempotent) throw new Error(`Directory exists: uri=${this.uri}`);
     directoryUris.add(this.uri);
+  }
+
+  delete(): void {
+    if (!this.exists) throw new Error(`Directory does not exist: uri=${this.uri}`);
+    this.listFileUris().forEach((uri) => fileContents.delete(uri));
+    directoryUris.delete(this.uri);
+  }
+
+  private listFileUris(): string[] {
+    return [...fileContents.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
   }
 }
 

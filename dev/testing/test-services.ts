@@ -46,6 +46,7 @@ export function createTestServices(server = createInMemoryServer()) {
       shareFile: jest.fn().mockResolvedValue(undefined),
       appendToForm: async (form, fieldName, file) => form.append(fieldName, file.uri),
       readAssetBase64: async () => '',
+      removeCachedFiles: async () => fileContents.clear(),
     },
     pdfRenderer: {
       renderPdf: async (html, fileName) => storeFile(fileName, 'application/pdf', html),

@@ -17,17 +17,33 @@ jest.mock('expo-asset', () => ({
 const { fileContents } = fakeFileSystem;
 const PDF = { uri: 'file:///cache/a.pdf', name: 'a.pdf', mimeType: 'application/pdf' };
 
+async function* generateChunks(...chunks: string[]) {
+  yield* chunks;
+}
+
 beforeEach(() => fileContents.clear());
 
 it('replaces an earlier text file with all chunks', async () => {
-  fileContents.set('file:///cache/a.csv', 'old');
-  async function* generateChunks() {
-    yield* ['1', '2'];
-  }
+  await files.writeTextFile('a.csv', 'text/csv', generateChunks('old'));
 
-  const { uri } = await files.writeTextFile('a.csv', 'text/csv', generateChunks());
+  const { uri } = await files.writeTextFile('a.csv', 'text/csv', generateChunks('1', '2'));
 
   expect(fileContents.get(uri)).toBe('12');
+});
+
+it('removes written, picked and printed files, and keeps the assets', async () => {
+  await files.writeTextFile('a.csv', 'text/csv', generateChunks('1'));
+  fileContents.set('file:///cache/DocumentPicker/roster.xlsx', 'PK');
+  fileContents.set('file:///cache/Print/1/a.pdf', '%PDF-');
+  fileContents.set('file:///cache/a.ttf', 'font');
+
+  await files.removeCachedFiles();
+
+  expect([...fileContents.keys()]).toEqual(['file:///cache/a.ttf']);
+});
+
+it('accepts a cache without files to remove', async () => {
+  await expect(files.removeCachedFiles()).resolves.toBeUndefined();
 });
 
 it('shares a file with its type and an anchor for the iPad', async () => {

@@ -1,10 +1,15 @@
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions } from 'react-native';
 
 import type { Files } from '@/lib/services';
+
+const EXPORT_DIRECTORY_NAME = 'Export';
+
+// expo-document-picker and expo-print choose the other two. The cache also holds the app's fonts.
+const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
 
 export const files: Files = {
   async pickFile(mimeTypes) {
@@ -16,7 +21,9 @@ export const files: Files = {
   },
 
   async writeTextFile(name, mimeType, chunks) {
-    const file = new File(Paths.cache, name);
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+    directory.create({ idempotent: true });
+    const file = new File(directory, name);
     file.create({ overwrite: true });
     for await (const chunk of chunks) file.write(chunk, { append: true });
     return { uri: file.uri, name, mimeType };
@@ -43,5 +50,12 @@ export const files: Files = {
     const asset = await Asset.fromModule(assetModule).downloadAsync();
     if (asset.localUri === null) throw new Error(`Asset has no localUri: name=${asset.name}`);
     return new File(asset.localUri).base64();
+  },
+
+  async removeCachedFiles() {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };
