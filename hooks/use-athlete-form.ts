@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useServices } from '@/context/services-context';
@@ -8,6 +9,7 @@ import { athleteSchema, type AthleteInput } from '@/lib/athletes/athlete-schema'
 import { createAthlete, updateAthlete } from '@/lib/database/athletes';
 import type { Transaction } from '@/lib/database/database';
 import type { Athlete, AthleteProfile } from '@/lib/records';
+import { keepOverwrittenVersion } from '@/lib/sync/overwritten-version';
 
 export type AthleteFormMethods = UseFormReturn<AthleteInput, unknown, AthleteProfile>;
 
@@ -24,17 +26,21 @@ export function useAthleteForm(
   onSaved: (athleteId: string) => void,
 ): AthleteForm {
   const { locale, haptics } = useServices();
+  const [openedAthlete] = useState(athlete);
   const form = useForm({
     resolver: zodResolver(athleteSchema),
-    defaultValues: createAthleteInput(athlete, locale),
+    defaultValues: createAthleteInput(openedAthlete, locale),
   });
   const { isDirty, dirtyFields } = form.formState;
 
   async function saveProfile(transaction: Transaction, profile: AthleteProfile): Promise<string> {
-    if (!athlete) return (await createAthlete(transaction, profile)).id;
-    if (isDirty)
-      await updateAthlete(transaction, athlete.id, pickEditedFields(profile, dirtyFields));
-    return athlete.id;
+    if (!openedAthlete) return (await createAthlete(transaction, profile)).id;
+    if (isDirty) {
+      const changes = pickEditedFields(profile, dirtyFields);
+      await keepOverwrittenVersion(transaction, 'athlete', openedAthlete, changes);
+      await updateAthlete(transaction, openedAthlete.id, changes);
+    }
+    return openedAthlete.id;
   }
 
   const save = useDatabaseMutation(saveProfile, {

@@ -7,6 +7,7 @@ import { storeAthlete, storeSession } from '@/dev/testing/test-database';
 import { setWindowSize } from '@/dev/testing/window-size';
 import { searchAthletes } from '@/lib/database/athlete-list';
 import { updateAthlete } from '@/lib/database/athletes';
+import { listConflictDetails } from '@/lib/database/conflicts';
 import type { Athlete } from '@/lib/records';
 
 let device: TestDevice;
@@ -140,6 +141,20 @@ describe('an existing athlete', () => {
     await fillField('Body mass', '68');
 
     expect(await saveAndReadAthletes()).toMatchObject([{ massKg: 68, sport: 'Rugby' }]);
+  });
+
+  it('keeps a value that it overwrites unseen as a conflict', async () => {
+    const { id } = await openForm({ notes: 'Setter' });
+    await device.database.write((transaction) =>
+      updateAthlete(transaction, id, { notes: 'Sore knee' }),
+    );
+
+    await fillField('Notes', 'Libero');
+    await saveAndReadAthletes();
+
+    expect(await device.database.read((reader) => listConflictDetails(reader, 10))).toMatchObject([
+      { losingVersion: { notes: 'Sore knee' }, currentVersion: { notes: 'Libero' } },
+    ]);
   });
 
   it('is not written when nothing changed', async () => {

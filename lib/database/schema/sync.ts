@@ -46,7 +46,7 @@ export const uploadQueue = sqliteTable(
   ],
 );
 
-/** Versions that lost. The server creates the first two reasons, and this device the others. */
+/** Versions that lost. `changedAt` tells the server's from those that only this device has. */
 export const conflicts = sqliteTable(
   'conflicts',
   {
