@@ -1,6 +1,9 @@
+import { useState } from 'react';
+
 import { showToast } from '@/components/ui';
 import type { Action } from '@/hooks/use-action';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
+import { endSession } from '@/lib/database/recordings';
 import {
   correctBodyMass,
   correctTrial,
@@ -8,11 +11,18 @@ import {
   updateSessionNotes,
 } from '@/lib/database/session-corrections';
 import { deleteSession } from '@/lib/database/sessions';
-import type { Athlete, Trial } from '@/lib/records';
+import type { Athlete, Session, Trial } from '@/lib/records';
+import { keepOverwrittenVersion } from '@/lib/sync/overwritten-version';
 
-export function useSaveNotes(sessionId: string, onSaved: () => void): Action<string | null> {
+/** Mount it with the editor: `session` is read once, as the version that the assessor saw. */
+export function useSaveNotes(session: Session, onSaved: () => void): Action<string | null> {
+  const [openedSession] = useState(session);
   return useDatabaseMutation(
-    (transaction, notes: string | null) => updateSessionNotes(transaction, sessionId, notes),
+    async (transaction, notes: string | null) => {
+      if (notes === openedSession.notes) return;
+      await keepOverwrittenVersion(transaction, 'session', openedSession, { notes });
+      await updateSessionNotes(transaction, openedSession.id, notes);
+    },
     { errorMessage: 'The notes were not saved. Try again.', onSuccess: onSaved },
   );
 }
@@ -48,6 +58,13 @@ export function useMoveSession(
       },
     },
   );
+}
+
+export function useFinishSession(sessionId: string, onFinished: () => void): Action<void> {
+  return useDatabaseMutation((transaction) => endSession(transaction, sessionId, 'completed'), {
+    errorMessage: 'The session was not finished. Try again.',
+    onSuccess: onFinished,
+  });
 }
 
 export function useDeleteSession(sessionId: string, onDeleted: () => void): Action<void> {

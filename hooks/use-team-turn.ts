@@ -43,7 +43,10 @@ export function useTeamTurn(
 
   const reopenIfStale = useEffectEvent(async () => {
     if (!(await database.read((reader) => isTurnStale(reader, turn)))) return;
-    showToast({ tone: 'caution', message: 'An athlete or session was deleted on another device.' });
+    showToast({
+      tone: 'caution',
+      message: 'Another device deleted an athlete or ended a session.',
+    });
     run(undefined);
   });
   useEffect(

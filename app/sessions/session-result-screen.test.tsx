@@ -4,6 +4,8 @@ import { fillField, pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
 import { buildJump, buildSmartJumps, FULL_SESSION_HEIGHTS } from '@/dev/testing/smart-trials';
 import { storeAthlete, storeSession } from '@/dev/testing/test-database';
+import { listConflictDetails } from '@/lib/database/conflicts';
+import { updateSessionNotes } from '@/lib/database/session-corrections';
 import { getSessionDetail } from '@/lib/database/sessions';
 import type { Athlete } from '@/lib/records';
 
@@ -156,6 +158,30 @@ describe('notes', () => {
     expect(await screen.findByText('Indoor court')).toBeVisible();
   });
 
+  it('keeps notes that changed while the editor was open as a conflict', async () => {
+    const { id } = await openResult();
+    await pressButton('Edit notes');
+    await device.database.write((transaction) => updateSessionNotes(transaction, id, 'Sore knee'));
+
+    await fillField('Notes', 'Indoor court');
+    await pressButton('Save notes');
+
+    await screen.findByText('Indoor court');
+    expect(await device.database.read((reader) => listConflictDetails(reader, 10))).toMatchObject([
+      { losingVersion: { notes: 'Sore knee' }, currentVersion: { notes: 'Indoor court' } },
+    ]);
+  });
+
+  it('leaves notes that changed while the editor was open if nothing was typed', async () => {
+    const { id } = await openResult();
+    await pressButton('Edit notes');
+    await device.database.write((transaction) => updateSessionNotes(transaction, id, 'Sore knee'));
+
+    await pressButton('Save notes');
+
+    expect(await screen.findByText('Sore knee')).toBeVisible();
+  });
+
   it('asks before dropping typed notes', async () => {
     await openResult();
 
@@ -164,6 +190,37 @@ describe('notes', () => {
     await pressButton('Close');
 
     expect(await screen.findByText('Discard changes?')).toBeVisible();
+  });
+});
+
+describe('a session in progress on another device', () => {
+  it('warns before finishing that it may still be recording', async () => {
+    await openResult({ status: 'in_progress' });
+
+    await pressButton('Finish');
+
+    expect(await screen.findByText(/may still be recording on another device/)).toBeVisible();
+  });
+
+  it('gets its report once it is finished', async () => {
+    await openResult({ protocol: 'smart', status: 'in_progress' });
+
+    await pressButton('Finish');
+    await pressButton('Finish session');
+
+    expect(await screen.findByRole('button', { name: 'Open report' })).toBeVisible();
+  });
+
+  it('cannot be finished before a trial has arrived', async () => {
+    await openResult({ status: 'in_progress', trials: [] });
+
+    expect(screen.queryByRole('button', { name: 'Finish' })).toBeNull();
+  });
+
+  it('cannot be finished by a colleague', async () => {
+    await openResult({ status: 'in_progress' }, { ownerId: 'colleague' });
+
+    expect(screen.queryByRole('button', { name: 'Finish' })).toBeNull();
   });
 });
 

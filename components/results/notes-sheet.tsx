@@ -12,7 +12,7 @@ const notesSchema = athleteSchema.pick({ notes: true });
 type NotesSheetProps = { session: Session; onClose: () => void };
 
 export function NotesSheet({ session, onClose }: NotesSheetProps) {
-  const saveNotes = useSaveNotes(session.id, onClose);
+  const saveNotes = useSaveNotes(session, onClose);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(notesSchema),
     defaultValues: { notes: session.notes ?? '' },

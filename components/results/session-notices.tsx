@@ -3,9 +3,9 @@ import type { SessionDetail } from '@/lib/database/sessions';
 import { formatCount } from '@/lib/format/text';
 import { findSuspectTrialIds } from '@/lib/metrics/trials';
 
-type SessionNoticesProps = Pick<SessionDetail, 'session' | 'trials'>;
+type SessionNoticesProps = Pick<SessionDetail, 'session' | 'trials'> & { onFinish?: () => void };
 
-export function SessionNotices({ session, trials }: SessionNoticesProps) {
+export function SessionNotices({ session, trials, onFinish }: SessionNoticesProps) {
   const suspectCount = findSuspectTrialIds(trials).size;
   return (
     <>
@@ -15,6 +15,7 @@ export function SessionNotices({ session, trials }: SessionNoticesProps) {
           icon="time"
           title="In progress"
           message="These are the trials so far. The session joins the trends once it is finished."
+          action={onFinish && { label: 'Finish', onPress: onFinish }}
         />
       )}
       {session.status === 'abandoned' && (

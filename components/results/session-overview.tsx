@@ -27,10 +27,16 @@ export function SessionOverview({
   onOpenDialog,
 }: SessionOverviewProps) {
   const groups = groupTrials(trials);
+  // Ending a session without trials deletes it, and its trials may not have synced yet.
+  const canFinish = isOwner && trials.length > 0;
 
   return (
     <View style={styles.overview}>
-      <SessionNotices session={session} trials={trials} />
+      <SessionNotices
+        session={session}
+        trials={trials}
+        onFinish={canFinish ? () => onOpenDialog('finish') : undefined}
+      />
       <SessionStrip session={session} trials={trials} />
       {groups.length > 0 ? (
         <GestureTable groups={groups} />

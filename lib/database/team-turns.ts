@@ -101,12 +101,12 @@ export async function resumeTeamTest(
   };
 }
 
-/** True when one of the turn's athletes, or the session that it records into, is deleted. */
+/** True when one of the turn's athletes is deleted, or its session is deleted or has ended. */
 export async function isTurnStale(reader: Reader, { test, target }: TeamTurn): Promise<boolean> {
   const detail = await getTeamTestDetail(reader, test.id);
   if (detail?.test.status !== 'in_progress') return false;
-  const participant = findParticipant(detail.test, target.session.athleteId);
-  return detail.athletes.length < test.participants.length || !participant?.sessionId;
+  const session = detail.sessions.find(({ id }) => id === target.session.id);
+  return detail.athletes.length < test.participants.length || session?.status !== 'in_progress';
 }
 
 function createParticipantSession(

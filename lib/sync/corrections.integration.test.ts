@@ -14,8 +14,7 @@ import type { Trial } from '@/lib/records';
 
 const getBackend = setUpBackend();
 
-/** Without both of its best jumps, the session has SJ 30 cm and CMJ 33 cm: elasticity 10 %. */
-async function openPairWithSmartSession() {
+async function openPairWithRecording() {
   const { phone, tablet, athlete } = await openSyncedPair(getBackend());
   const session = await phone.database.write((transaction) =>
     startRecording(transaction, {
@@ -25,6 +24,12 @@ async function openPairWithSmartSession() {
       matId: null,
     }),
   );
+  return { phone, tablet, session };
+}
+
+/** Without both of its best jumps, the session has SJ 30 cm and CMJ 33 cm: elasticity 10 %. */
+async function openPairWithSmartSession() {
+  const { phone, tablet, session } = await openPairWithRecording();
   const jumps = buildSmartJumps({ SJ: [32, 30], CMJ: [40, 33] });
   const [bestSj, , bestCmj] = await addTrials(phone, session, jumps);
   await phone.database.write((transaction) => endSession(transaction, session.id, 'completed'));
@@ -48,6 +53,18 @@ it('stores a report that reflects the corrections of both devices', async () => 
   await syncInOrder(phone, tablet, phone);
 
   expect(await readElasticityPct(phone)).toBeCloseTo(10);
+  expect(await readElasticityPct(tablet)).toBeCloseTo(10);
+});
+
+it('adds the trials that the finishing device lacked to the report', async () => {
+  const { phone, tablet, session } = await openPairWithRecording();
+  await addTrials(phone, session, buildSmartJumps({ SJ: [30] }));
+  await syncInOrder(phone, tablet);
+  await addTrials(phone, session, buildSmartJumps({ CMJ: [33] }));
+  await tablet.database.write((transaction) => endSession(transaction, session.id, 'completed'));
+
+  await syncInOrder(tablet, phone, tablet);
+
   expect(await readElasticityPct(tablet)).toBeCloseTo(10);
 });
 

@@ -3,6 +3,7 @@ import { saveConflict, type Conflict } from '@/lib/database/conflicts';
 import type { Reader, Transaction } from '@/lib/database/database';
 import { inIds } from '@/lib/database/in-ids';
 import { regenerateReport } from '@/lib/database/reports';
+import { recordings } from '@/lib/database/schema/recordings';
 import { trials } from '@/lib/database/schema/records';
 import { clearRejections } from '@/lib/database/upload-queue';
 import { upsertRows } from '@/lib/database/upsert-rows';
@@ -36,6 +37,20 @@ export async function storeServerChanges(
 
   // After corrections on two devices, neither device's report covers the merged trials.
   for (const sessionId of correctedSessionIds) await regenerateReport(transaction, sessionId);
+  // A device that finished a session of this one may have lacked its last trials.
+  for (const sessionId of await listRecordedSessionIds(transaction, changes)) {
+    await regenerateReport(transaction, sessionId);
+  }
+}
+
+/** The sessions in `changes` that this device started and has not ended itself. */
+async function listRecordedSessionIds({ db }: Reader, changes: ServerChange[]): Promise<string[]> {
+  const sessionIds = changes
+    .filter(({ type }) => type === 'session')
+    .map(({ record }) => record.id);
+  if (sessionIds.length === 0) return [];
+  const rows = await db.select().from(recordings).where(inIds(recordings.sessionId, sessionIds));
+  return rows.map(({ sessionId }) => sessionId);
 }
 
 /** The sessions in which `changes` discards or restores a stored trial. */
