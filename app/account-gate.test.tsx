@@ -1,14 +1,14 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 
 import { Root } from '@/app/root';
-import { pressButton, submitSignIn } from '@/dev/testing/account-steps';
+import { submitSignIn } from '@/dev/testing/account-steps';
 import { emitAppState } from '@/dev/testing/app-state';
-import { buildAthleteProfile } from '@/dev/testing/builders';
 import { createMemoryStorage } from '@/dev/testing/memory-storage';
 import { createRecordingDevice, renderSession, sendJumps } from '@/dev/testing/recording';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { pressButton } from '@/dev/testing/screen-steps';
+import { addAthlete } from '@/dev/testing/sync-steps';
 import { storeAthlete } from '@/dev/testing/test-database';
-import { createAthlete } from '@/lib/database/athletes';
 import { getSyncState } from '@/lib/database/sync-state';
 
 // Both storage faults below are logged.
@@ -55,8 +55,8 @@ it('opens the same data on retry after a storage error', async () => {
 
 it('uploads on return to the foreground after the keychain was locked', async () => {
   const device = await createTestDevice();
-  const { database, server, services } = device;
-  await database.write((transaction) => createAthlete(transaction, buildAthleteProfile()));
+  const { server, services } = device;
+  await addAthlete(device);
   server.accounts.expireAccessTokens();
   const readKeychain = jest.spyOn(services.secureStorage, 'getItem');
   readKeychain.mockRejectedValue(new Error('Locked'));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp } from '@/dev/testing/render-app';
+import { pressButton } from '@/dev/testing/screen-steps';
 
 const mockRenderScreen = jest.fn();
 

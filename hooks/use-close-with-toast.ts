@@ -1,17 +1,18 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 import { showToast } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 
-/** Leaves the screen once `shouldClose` is true and the screen is focused, and says why. */
+/** Shows `message` and closes the screen once `shouldClose` is true and the screen is focused. */
 export function useCloseWithToast(shouldClose: boolean, tone: Tone, message: string): void {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
 
-  useEffect(() => {
-    if (!shouldClose || !isFocused) return;
-    showToast({ tone, message });
-    navigation.goBack();
-  }, [shouldClose, isFocused, tone, message, navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!shouldClose) return;
+      showToast({ tone, message });
+      navigation.goBack();
+    }, [shouldClose, tone, message, navigation]),
+  );
 }

@@ -36,7 +36,7 @@ export function useRosterPreview(table: RosterTable): RosterPreview {
     data: existingAthletes,
     isError,
     refetch,
-  } = useDatabaseQuery(['existingAthletes'], listExistingAthletes);
+  } = useDatabaseQuery(['existing-athletes'], listExistingAthletes);
   const parsedRows = useMemo(() => parseRosterRows(table, columns), [table, columns]);
   const rows = useMemo(
     () => (existingAthletes ? buildPreviewRows(parsedRows, existingAthletes, edits) : null),

@@ -25,7 +25,7 @@ export type SessionExit = {
   stay(): void;
 };
 
-/** Every way out of a session screen. None of them drops a trial without a question. */
+/** The actions that close a session screen. None discards a trial without a confirmation. */
 export function useSessionExit(
   recorder: Recorder,
   { endRecording, resultRoute }: SessionExitOptions,

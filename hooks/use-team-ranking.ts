@@ -22,7 +22,7 @@ type TeamRankingState = {
 export function useTeamRanking(): TeamRankingState {
   const [filter, setFilter] = useState<Partial<RankingFilter>>({});
   const { data, isError, refetch } = useDatabaseQuery(
-    ['teamRanking', filter],
+    ['team-ranking', filter],
     async (reader) => {
       const options = await listTeamOptions(reader);
       const selectedOption = options.find(({ team }) => team === filter.team) ?? options[0];

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
 import { emitAppState } from '@/dev/testing/app-state';
 import { createTestDevice, renderApp, TEST_LOGIN, type TestDevice } from '@/dev/testing/render-app';
+import { pressButton, toggleCheckbox } from '@/dev/testing/screen-steps';
 import { buildJump, buildSmartJumps, FULL_SESSION_HEIGHTS } from '@/dev/testing/smart-trials';
 import { storeAthlete, storeSession } from '@/dev/testing/test-database';
 import { setWindowSize } from '@/dev/testing/window-size';
@@ -152,7 +152,7 @@ describe('the charts', () => {
     await storeSmartSession();
     await openDetail();
 
-    fireEvent.press(await screen.findByRole('checkbox', { name: title }));
+    await toggleCheckbox(title);
 
     expect(await findChart(title)).toHaveAccessibleName(new RegExp(`latest ${expectedValue}`));
   });

@@ -1,12 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { fillField, pressButton } from '@/dev/testing/account-steps';
+import { startTestsAtNoon } from '@/dev/testing/clock';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { fillField, pressButton, pressElement, selectOption } from '@/dev/testing/screen-steps';
 import { storeAthlete, storeSession } from '@/dev/testing/test-database';
 import { setWindowSize } from '@/dev/testing/window-size';
 
 let device: TestDevice;
+
+startTestsAtNoon();
 
 beforeEach(async () => {
   await setWindowSize('phone');
@@ -54,8 +57,8 @@ it('says how many athletes were tested today', async () => {
 });
 
 it('loads the next page at the end of the list', async () => {
-  for (let number = 10; number < 45; number += 1)
-    await storeAthlete(device.database, { name: `Athlete ${number}` });
+  for (let index = 10; index < 45; index += 1)
+    await storeAthlete(device.database, { name: `Athlete ${index}` });
   await renderApp(device);
   const firstRow = await findRow('Athlete 10');
 
@@ -94,14 +97,14 @@ describe('with an owned and a shared athlete', () => {
   });
 
   it('filters by ownership', async () => {
-    fireEvent.press(await screen.findByRole('radio', { name: 'Shared 1' }));
+    await selectOption('Shared 1');
 
     await waitForNoRow('Inés Núñez');
     expect(await findRow('Lucas Brandt')).toBeOnTheScreen();
   });
 
   it('opens an athlete', async () => {
-    fireEvent.press(await findRow('Inés Núñez'));
+    await pressElement(await findRow('Inés Núñez'));
 
     expect(await screen.findByRole('heading', { name: 'Inés Núñez' })).toBeOnTheScreen();
   });
@@ -124,7 +127,7 @@ describe('with an owned and a shared athlete', () => {
   it('keeps the selection and the search through a rotation', async () => {
     await setWindowSize('tabletLandscape');
     await fillField('Search athletes', 'lucas');
-    fireEvent.press(await findRow('Lucas Brandt'));
+    await pressElement(await findRow('Lucas Brandt'));
 
     await setWindowSize('tabletPortrait');
     await setWindowSize('tabletLandscape');
@@ -135,11 +138,11 @@ describe('with an owned and a shared athlete', () => {
 
   it('shows the next athlete after the selected one is deleted on a tablet', async () => {
     await setWindowSize('tabletLandscape');
-    fireEvent.press(await findRow('Inés Núñez'));
+    await pressElement(await findRow('Inés Núñez'));
     await pressButton('Edit athlete');
     await pressButton('Delete athlete');
 
-    fireEvent.press(screen.getByLabelText('Delete'));
+    await pressElement(screen.getByLabelText('Delete'));
 
     expect(await screen.findByRole('heading', { name: 'Lucas Brandt' })).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@/dev/testing/account-steps';
 import { setWritesRefused } from '@/dev/testing/refuse-writes';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
 import { buildRosterCsv, createPickedFile, loadSampleRoster } from '@/dev/testing/rosters';
+import { fillField, pressButton, selectOption } from '@/dev/testing/screen-steps';
 import { storeAthlete } from '@/dev/testing/test-database';
 import { setWindowSize } from '@/dev/testing/window-size';
 import { listExportAthletes } from '@/lib/database/exports';
@@ -26,10 +26,6 @@ async function openFile(file: PickedFile): Promise<void> {
   await pressButton('Choose file');
 }
 
-async function selectOption(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
 function readAthletes() {
   return device.database.read((reader) => listExportAthletes(reader, { kind: 'all' }));
 }
@@ -42,6 +38,8 @@ async function importAndReadAthletes(buttonName: string | RegExp = /^Import \d+ 
 
 it('shows the decoded names and writes nothing before the import', async () => {
   await openFile(loadSampleRoster('excel-semicolon-windows-1252.csv'));
+  // The example on the first step shows the same name.
+  await screen.findByText('Check the roster');
 
   expect(await screen.findByText('Inés Núñez')).toBeOnTheScreen();
   expect(await readAthletes()).toEqual([]);

@@ -1,15 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@/dev/testing/account-steps';
-import { buildAthleteProfile } from '@/dev/testing/builders';
 import { createTestDevice, renderApp, TEST_LOGIN } from '@/dev/testing/render-app';
-import { createAthlete } from '@/lib/database/athletes';
+import { fillField, pressButton } from '@/dev/testing/screen-steps';
+import { addAthlete } from '@/dev/testing/sync-steps';
 
 async function renderAfterRefusedRefresh() {
   const device = await createTestDevice();
-  await device.database.write((transaction) =>
-    createAthlete(transaction, buildAthleteProfile({ name: 'Nora Vidal' })),
-  );
+  await addAthlete(device, { name: 'Nora Vidal' });
   device.server.accounts.revokeTokens(TEST_LOGIN.email);
   await renderApp(device);
   await screen.findByText('Backup is paused');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, TEST_LOGIN } from '@/dev/testing/render-app';
+import { fillField, pressButton } from '@/dev/testing/screen-steps';
 
 async function openCodeEntry() {
   const device = await createTestDevice({ isSignedIn: false });

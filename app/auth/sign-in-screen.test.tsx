@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, submitSignIn } from '@/dev/testing/account-steps';
+import { submitSignIn } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, TEST_LOGIN } from '@/dev/testing/render-app';
+import { fillField, pressButton } from '@/dev/testing/screen-steps';
 
 async function renderSignIn() {
   const device = await createTestDevice({ isSignedIn: false });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, TEST_LOGIN } from '@/dev/testing/render-app';
+import { fillField, pressButton } from '@/dev/testing/screen-steps';
 
 async function fillSignUp({ email = 'omar@example.com', password = 'battery-staple' } = {}) {
   const device = await createTestDevice({ isSignedIn: false });

@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { SimulatedMat } from '@/dev/mat/simulated-mat';
+import { installFakeTimers } from '@/dev/testing/clock';
 import { createTestDevice, renderApp } from '@/dev/testing/render-app';
+import { pressButton } from '@/dev/testing/screen-steps';
 import { SCAN_DURATION_MS } from '@/lib/mat/mat-scanner';
 
 const CONNECT_BUTTON = { name: /^Connect to Simulated mat/ };
@@ -15,17 +17,6 @@ async function openMatTab({ isMatConnected, arrange }: OpenOptions = {}) {
   await renderApp(device, { route: ['Tabs', { screen: 'Mat' }], isMatConnected });
   if (isMatConnected) await screen.findByText('Connected');
   return { mat, systemSettings };
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  // `fireEvent` returns the handler's promise, which a stalled connection never settles.
-  await act(async () => void fireEvent.press(button));
-}
-
-/** React schedules its work with these, and work left on a fake clock would block later renders. */
-function installFakeTimers(): void {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 }
 
 afterEach(() => jest.useRealTimers());

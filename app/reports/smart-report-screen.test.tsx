@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { pressButton } from '@/dev/testing/screen-steps';
 import {
   buildSmartJumps,
   FULL_SESSION_HEIGHTS,

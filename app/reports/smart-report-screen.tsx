@@ -10,7 +10,7 @@ import {
   ScreenLayout,
   StackHeader,
 } from '@/components/ui';
-import { useCloseWhenRemoved } from '@/hooks/use-close-when-removed';
+import { useCloseWithToast } from '@/hooks/use-close-with-toast';
 import { useIsOwner } from '@/hooks/use-is-owner';
 import { useLayout } from '@/hooks/use-layout';
 import { useReportDetail } from '@/hooks/use-report-detail';
@@ -23,7 +23,7 @@ export function SmartReportScreen({ navigation, route }: StackScreenProps<'Smart
   const { data: detail, isError, refetch } = useReportDetail(sessionId);
   const isOwner = useIsOwner(detail?.session);
   const isSplit = useLayout() === 'split';
-  useCloseWhenRemoved(detail === null, 'This session is no longer available.');
+  useCloseWithToast(detail === null, 'caution', 'This session is no longer available.');
 
   // Replaces this screen when the result is not below it, so that deleting or moving the session
   // there never returns to its report.

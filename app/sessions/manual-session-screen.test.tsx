@@ -1,7 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { fillField, pressButton } from '@/dev/testing/account-steps';
 import {
   createRecordingDevice,
   openSession,
@@ -9,11 +8,8 @@ import {
   sendJumps,
 } from '@/dev/testing/recording';
 import { setWritesRefused } from '@/dev/testing/refuse-writes';
+import { fillField, pressButton, selectOption } from '@/dev/testing/screen-steps';
 import { storeSession } from '@/dev/testing/test-database';
-
-function pressChip(name: string) {
-  return act(async () => fireEvent.press(screen.getByRole('radio', { name })));
-}
 
 describe('a landing', () => {
   it('adds a row with every measure', async () => {
@@ -67,7 +63,7 @@ describe('a landing', () => {
     const device = await createRecordingDevice('manual');
     await storeSession(device.database, device.athlete, { trials: [{ flightMs: 500 }] });
     await renderSession(device);
-    await pressChip('CMJ');
+    await selectOption('CMJ');
 
     await sendJumps(device, { flightMs: 510 });
 
@@ -96,7 +92,7 @@ describe('a landing', () => {
 describe('gestures', () => {
   it('records under a typed label in a new set', async () => {
     const device = await openSession('manual');
-    await pressChip('SJ');
+    await selectOption('SJ');
     await sendJumps(device, { flightMs: 500 });
 
     await pressButton('New gesture');
@@ -116,7 +112,7 @@ describe('gestures', () => {
     await sendJumps(device, { flightMs: 500 });
 
     await pressButton(/^Edit gesture/);
-    await pressChip('Drop jump');
+    await selectOption('Drop jump');
     await fillField('Box height', '30');
     await pressButton('Save');
     await screen.findByRole('button', { name: 'Edit gesture, Drop jump 30 cm' });
@@ -126,7 +122,7 @@ describe('gestures', () => {
 
   it('shows RSI for a reactive gesture', async () => {
     const device = await openSession('manual');
-    await pressChip('Repeated jumps');
+    await selectOption('Repeated jumps');
 
     await sendJumps(device, { flightMs: 500 }, { flightMs: 500, contactMs: 200 });
 

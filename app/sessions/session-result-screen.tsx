@@ -15,7 +15,7 @@ import {
   ScreenLayout,
   StackHeader,
 } from '@/components/ui';
-import { useCloseWhenRemoved } from '@/hooks/use-close-when-removed';
+import { useCloseWithToast } from '@/hooks/use-close-with-toast';
 import { useIsOwner } from '@/hooks/use-is-owner';
 import { useLayout } from '@/hooks/use-layout';
 import { useSessionDetail } from '@/hooks/use-session-detail';
@@ -31,7 +31,7 @@ export function SessionResultScreen({ navigation, route }: StackScreenProps<'Ses
   const isSplit = useLayout() === 'split';
   const canOpenReport = detail ? hasReport(detail.session) : false;
   const canExport = detail?.session.protocol === 'manual' && detail.trials.length > 0;
-  useCloseWhenRemoved(detail === null, 'This session is no longer available.');
+  useCloseWithToast(detail === null, 'caution', 'This session is no longer available.');
 
   function showMovedSession(newSessionId: string) {
     setDialogName(null);

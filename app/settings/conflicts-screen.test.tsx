@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-import { pressButton, pressDialogButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { pressButton, pressDialogButton } from '@/dev/testing/screen-steps';
 import { addSession, readAthlete, readConflicts, readRecords } from '@/dev/testing/sync-steps';
 import { storeAthlete, storeSession } from '@/dev/testing/test-database';
 import { deleteAthlete } from '@/lib/database/athletes';

@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
-import { addAthlete, addSession } from '@/dev/testing/sync-steps';
+import { pressButton } from '@/dev/testing/screen-steps';
+import { addAthlete, addSession, rejectOldestEntry } from '@/dev/testing/sync-steps';
 import { storeAthlete } from '@/dev/testing/test-database';
 import { deleteAthlete } from '@/lib/database/athletes';
-import type { RejectionReason } from '@/lib/database/schema/sync';
 import { createShare } from '@/lib/database/shares';
-import { listWaitingEntries, rejectEntry } from '@/lib/database/upload-queue';
 
 let device: TestDevice;
 
@@ -18,13 +16,6 @@ beforeEach(async () => {
 
 function renderScreen() {
   return renderApp(device, { route: ['PendingUploads', undefined] });
-}
-
-function rejectOldestEntry(rejectionReason: RejectionReason) {
-  return device.database.write(async (transaction) => {
-    const [entry] = await listWaitingEntries(transaction, 1);
-    await rejectEntry(transaction, entry!, { rejectionReason, awaitedParentId: null });
-  });
 }
 
 it('explains an empty queue', async () => {
@@ -62,7 +53,7 @@ it('names a pending delete', async () => {
 
 it('says why a change was rejected', async () => {
   await addAthlete(device);
-  await rejectOldestEntry('invalid');
+  await rejectOldestEntry(device);
 
   await renderScreen();
 
@@ -71,7 +62,7 @@ it('says why a change was rejected', async () => {
 
 it('sends a rejected change again on Sync now', async () => {
   await addAthlete(device);
-  await rejectOldestEntry('invalid');
+  await rejectOldestEntry(device);
   device.server.clearFault();
   await renderScreen();
 
@@ -84,7 +75,7 @@ it('sends a rejected change again on Sync now', async () => {
 it('cancels a rejected share', async () => {
   const athlete = await storeAthlete(device.database);
   await device.database.write((transaction) => createShare(transaction, athlete.id, 'a@b.test'));
-  await rejectOldestEntry('invalid');
+  await rejectOldestEntry(device);
   await renderScreen();
 
   await pressButton('Cancel this share');

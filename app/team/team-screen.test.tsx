@@ -1,13 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
-import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { createTestDevice, renderTab } from '@/dev/testing/render-app';
+import { pressButton, selectOption } from '@/dev/testing/screen-steps';
 import { storeCmjHistory, storeTeamTest } from '@/dev/testing/team-database';
 import { storeAthlete } from '@/dev/testing/test-database';
-
-function renderTeamTab(device: TestDevice) {
-  return renderApp(device, { route: ['Tabs', { screen: 'Team' }] });
-}
 
 async function openSquad() {
   const device = await createTestDevice();
@@ -18,15 +14,11 @@ async function openSquad() {
   await storeCmjHistory(database, alba, [30, 30, 30, 30, 27]);
   await storeCmjHistory(database, bea, [35]);
   await storeCmjHistory(database, owen, [40]);
-  return renderTeamTab(device);
-}
-
-async function selectOption(name: string) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  return renderTab(device, 'Team');
 }
 
 it('asks for a first athlete on an empty account', async () => {
-  await renderTeamTab(await createTestDevice());
+  await renderTab(await createTestDevice(), 'Team');
 
   expect(await screen.findByText('Add your first athlete')).toBeOnTheScreen();
 });
@@ -73,7 +65,7 @@ it('offers an unfinished team test instead of a new one', async () => {
   const device = await createTestDevice();
   await storeTeamTest(device.database, 'CMJ');
 
-  await renderTeamTab(device);
+  await renderTab(device, 'Team');
 
   expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start team test' })).toBeNull();

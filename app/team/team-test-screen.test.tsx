@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressDialogButton } from '@/dev/testing/account-steps';
 import { emitAppState } from '@/dev/testing/app-state';
 import { sendJumps } from '@/dev/testing/recording';
 import { setWritesRefused } from '@/dev/testing/refuse-writes';
 import { renderApp } from '@/dev/testing/render-app';
+import { pressButton, pressDialogButton } from '@/dev/testing/screen-steps';
 import {
   completeTurn,
   createTeamTestDevice,
@@ -51,7 +51,7 @@ it('counts a flight that was taken for a change of places', async () => {
   await waitFor(async () => expect(await device.readHeights()).toMatchObject({ Bea: [60] }));
 });
 
-it('cannot pass over an athlete who has not jumped with Next athlete', async () => {
+it('disables Next athlete until the athlete has jumped', async () => {
   await openTeamTest('CMJ');
 
   expect(screen.getByRole('button', { name: 'Next athlete' })).toBeDisabled();
@@ -139,7 +139,7 @@ it('continues with the same athlete after a disconnect', async () => {
   const device = await openTeamTest('CMJ');
   await sendJumps(device, { heightCm: 30 });
   await act(async () => device.services.matTransport.dropConnection());
-  await screen.findByText('Connected', {}, { timeout: 10_000 });
+  await screen.findByText('Connected');
 
   await sendJumps(device, { heightCm: 31 });
 

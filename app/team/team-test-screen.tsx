@@ -5,7 +5,7 @@ import { RedoButton } from '@/components/recording/redo-button';
 import { SessionLayout } from '@/components/recording/session-layout';
 import { NextTurnButton } from '@/components/team/next-turn-button';
 import { TeamTestBody } from '@/components/team/team-test-body';
-import { ConfirmDialog, ErrorView, LoadingRows, ScreenLayout, StackHeader } from '@/components/ui';
+import { ConfirmDialog, LoadingScreen } from '@/components/ui';
 import { useDatabase } from '@/context/database-context';
 import { useCloseWithToast } from '@/hooks/use-close-with-toast';
 import { useRecorder } from '@/hooks/use-recorder';
@@ -25,7 +25,7 @@ const LEAVE_TEXTS = {
   abandon: 'Its sessions stay in the history, but not in trends.',
 };
 
-export function TeamTestScreen({ navigation, route }: StackScreenProps<'TeamTest'>) {
+export function TeamTestScreen({ route }: StackScreenProps<'TeamTest'>) {
   const database = useDatabase();
   const recording = useResource(() =>
     database.write((transaction) => resumeTeamTest(transaction, route.params.teamTestId)),
@@ -38,13 +38,12 @@ export function TeamTestScreen({ navigation, route }: StackScreenProps<'TeamTest
 
   if (recording.status === 'ready' && recording.value) return <TeamTest {...recording.value} />;
   return (
-    <ScreenLayout header={<StackHeader title={TITLE} onBack={navigation.goBack} />}>
-      {recording.status === 'failed' ? (
-        <ErrorView onRetry={recording.retry} />
-      ) : (
-        <LoadingRows rowHeight={104} />
-      )}
-    </ScreenLayout>
+    <LoadingScreen
+      title={TITLE}
+      isError={recording.status === 'failed'}
+      onRetry={recording.retry}
+      rowHeight={104}
+    />
   );
 }
 

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp } from '@/dev/testing/render-app';
+import { fillElement, pressButton, selectOption, toggleCheckbox } from '@/dev/testing/screen-steps';
 import { findCurrentAthlete } from '@/dev/testing/team';
 import { storeAthlete } from '@/dev/testing/test-database';
 import { getLatestTeamTest } from '@/lib/database/team-tests';
@@ -27,8 +27,8 @@ it('selects the team’s owned athletes', async () => {
 
 it('starts the chosen test with the chosen athletes', async () => {
   await openSetup();
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Alba' }));
-  fireEvent.press(screen.getByRole('radio', { name: 'SJ × 3' }));
+  await toggleCheckbox('Alba');
+  await selectOption('SJ × 3');
 
   await pressButton('Start with 1 athlete');
 
@@ -47,7 +47,7 @@ it('cannot start without an athlete', async () => {
 it('uses the body masses entered under "Always ask"', async () => {
   const { database } = await openSetup({ bodyMassSource: 'ask' });
   await pressButton('Start with 2 athletes');
-  fireEvent.changeText((await screen.findAllByDisplayValue('70'))[1]!, '72,5');
+  await fillElement((await screen.findAllByDisplayValue('70'))[1]!, '72,5');
 
   await pressButton('Start test');
 
@@ -59,7 +59,7 @@ it('uses the body masses entered under "Always ask"', async () => {
 it('rejects a body mass outside the limits', async () => {
   await openSetup({ bodyMassSource: 'ask' });
   await pressButton('Start with 2 athletes');
-  fireEvent.changeText((await screen.findAllByDisplayValue('70'))[0]!, '10');
+  await fillElement((await screen.findAllByDisplayValue('70'))[0]!, '10');
 
   await pressButton('Start test');
 

@@ -5,14 +5,7 @@ import { MatBanner } from '@/components/mat/mat-banner';
 import { ParticipantPicker } from '@/components/team/participant-picker';
 import { ProtocolPicker } from '@/components/team/protocol-picker';
 import { WeighInSheet } from '@/components/team/weigh-in-sheet';
-import {
-  ActionBar,
-  ActionButton,
-  ErrorView,
-  LoadingRows,
-  ScreenLayout,
-  StackHeader,
-} from '@/components/ui';
+import { ActionBar, ActionButton, LoadingScreen, ScreenLayout, StackHeader } from '@/components/ui';
 import { useSetting } from '@/context/settings-context';
 import { useCloseWithToast } from '@/hooks/use-close-with-toast';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
@@ -29,7 +22,7 @@ export function TeamTestSetupScreen({ navigation, route }: StackScreenProps<'Tea
   /** Null selects every member. */
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
   const [isWeighing, setIsWeighing] = useState(false);
-  const query = useDatabaseQuery(['ownedTeamMembers', team], (reader) =>
+  const query = useDatabaseQuery(['owned-team-members', team], (reader) =>
     listOwnedTeamMembers(reader, team),
   );
   const members = query.data;
@@ -43,19 +36,9 @@ export function TeamTestSetupScreen({ navigation, route }: StackScreenProps<'Tea
     },
   });
 
-  const header = (
-    <StackHeader
-      title="New team test"
-      subtitle={team ?? 'All athletes'}
-      onBack={navigation.goBack}
-    />
-  );
+  const headerProps = { title: 'New team test', subtitle: team ?? 'All athletes' };
   if (!members) {
-    return (
-      <ScreenLayout header={header}>
-        {query.isError ? <ErrorView onRetry={() => void query.refetch()} /> : <LoadingRows />}
-      </ScreenLayout>
-    );
+    return <LoadingScreen {...headerProps} isError={query.isError} onRetry={query.refetch} />;
   }
 
   const selected = members.filter(({ id }) => chosenIds?.includes(id) ?? true);
@@ -68,7 +51,7 @@ export function TeamTestSetupScreen({ navigation, route }: StackScreenProps<'Tea
 
   return (
     <ScreenLayout
-      header={header}
+      header={<StackHeader {...headerProps} onBack={navigation.goBack} />}
       isScrollable={false}
       actionBar={
         <ActionBar>

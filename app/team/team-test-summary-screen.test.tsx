@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressDialogButton } from '@/dev/testing/account-steps';
+import { pressButton, pressDialogButton } from '@/dev/testing/screen-steps';
 import { completeTurn, findCurrentAthlete, openTeamTest } from '@/dev/testing/team';
 import { listUnsentEmails } from '@/lib/database/report-emails';
 import type { TeamProtocol } from '@/lib/team/protocols';

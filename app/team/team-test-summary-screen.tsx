@@ -3,11 +3,12 @@ import { RankingList } from '@/components/team/ranking-list';
 import { SummaryActions } from '@/components/team/summary-actions';
 import { SummaryEmails } from '@/components/team/summary-emails';
 import { SummaryStrip } from '@/components/team/summary-strip';
-import { ErrorView, LoadingRows, ScreenLayout, StackHeader } from '@/components/ui';
+import { LoadingScreen, ScreenLayout, StackHeader } from '@/components/ui';
 import { useCloseWithToast } from '@/hooks/use-close-with-toast';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { getTeamTestSummary } from '@/lib/database/team-test-summary';
 import { formatRelativeDate } from '@/lib/format/dates';
+import { joinDetails } from '@/lib/format/text';
 import { SESSION_ROUTES } from '@/lib/recording/session-routes';
 import { getKeyGesture, getProtocolName } from '@/lib/team/protocols';
 
@@ -15,18 +16,14 @@ const TITLE = 'Team test summary';
 
 export function TeamTestSummaryScreen({ navigation, route }: StackScreenProps<'TeamTestSummary'>) {
   const { teamTestId } = route.params;
-  const query = useDatabaseQuery(['teamTestSummary', teamTestId], (reader) =>
+  const query = useDatabaseQuery(['team-test-summary', teamTestId], (reader) =>
     getTeamTestSummary(reader, teamTestId),
   );
   const summary = query.data;
   useCloseWithToast(summary === null, 'caution', 'This team test is no longer on this device.');
 
   if (!summary) {
-    return (
-      <ScreenLayout header={<StackHeader title={TITLE} onBack={navigation.goBack} />}>
-        {query.isError ? <ErrorView onRetry={() => void query.refetch()} /> : <LoadingRows />}
-      </ScreenLayout>
-    );
+    return <LoadingScreen title={TITLE} isError={query.isError} onRetry={query.refetch} />;
   }
 
   const { team, protocol, startedAt } = summary.test;
@@ -38,11 +35,7 @@ export function TeamTestSummaryScreen({ navigation, route }: StackScreenProps<'T
     <ScreenLayout
       isScrollable={false}
       header={
-        <StackHeader
-          title={TITLE}
-          subtitle={subtitle.filter(Boolean).join(' · ')}
-          onBack={navigation.goBack}
-        />
+        <StackHeader title={TITLE} subtitle={joinDetails(subtitle)} onBack={navigation.goBack} />
       }
       actionBar={<SummaryActions summary={summary} onDone={navigation.goBack} />}
     >

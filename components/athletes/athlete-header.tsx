@@ -7,6 +7,7 @@ import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOwner } from '@/hooks/use-is-owner';
 import { formatProfileLine } from '@/lib/format/profile';
+import { joinDetails } from '@/lib/format/text';
 import type { Athlete } from '@/lib/records';
 
 const SHARED_LABEL = 'Shared · read-only';
@@ -49,7 +50,7 @@ export function AthleteHeader({
       <View style={styles.narrowHeader}>
         <StackHeader
           title={athlete.name}
-          subtitle={joinParts(subtitleParts)}
+          subtitle={joinUniqueDetails(subtitleParts)}
           onBack={onBack}
           actions={
             <>
@@ -71,7 +72,7 @@ export function AthleteHeader({
     );
   }
 
-  const affiliation = joinParts([athlete.sport, athlete.team]);
+  const affiliation = joinUniqueDetails([athlete.sport, athlete.team]);
 
   return (
     <View style={styles.wideHeader}>
@@ -114,8 +115,8 @@ export function AthleteHeader({
 }
 
 /** A team is often named after its sport, so repeated parts are dropped. */
-function joinParts(parts: (string | null)[]): string {
-  return [...new Set(parts)].filter(Boolean).join(' · ');
+function joinUniqueDetails(parts: (string | null)[]): string {
+  return joinDetails([...new Set(parts)]);
 }
 
 const styles = StyleSheet.create({

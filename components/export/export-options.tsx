@@ -44,7 +44,7 @@ export function ExportOptions({ scope, subject }: ExportOptionsProps) {
   const { locale } = useServices();
   const [decimalSeparator, setDecimalSeparator] = useState(getDecimalSeparator(locale));
   const { exportFile, progress } = useCsvExport({ scope, subject, decimalSeparator });
-  const counts = useDatabaseQuery(['exportCounts', scope], (reader) =>
+  const counts = useDatabaseQuery(['export-counts', scope], (reader) =>
     countExportRecords(reader, scope),
   );
   const files = FILES.filter(({ kind }) => kind !== 'roster' || scope.kind !== 'session');

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { pressButton, selectOption } from '@/dev/testing/screen-steps';
 import { storeAthlete } from '@/dev/testing/test-database';
 
 let device: TestDevice;
@@ -29,7 +29,7 @@ it('shares a file with the decimal mark of the locale', async () => {
 });
 
 it('shares a file with semicolons for a decimal comma', async () => {
-  fireEvent.press(await screen.findByRole('radio', { name: /^Comma/ }));
+  await selectOption(/^Comma/);
 
   expect(await exportRoster()).toContain('Nora Vidal;;;68,5');
 });

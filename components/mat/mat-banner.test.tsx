@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
 import { createRecordingDevice, openSession } from '@/dev/testing/recording';
 import { renderApp } from '@/dev/testing/render-app';
+import { pressButton } from '@/dev/testing/screen-steps';
 
 async function loseConnection() {
   const device = await openSession('manual');

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
-import { createTestDevice, renderApp } from '@/dev/testing/render-app';
+import { createTestDevice, renderTab } from '@/dev/testing/render-app';
+import { pressButton } from '@/dev/testing/screen-steps';
 
 async function openWithoutPermission() {
   const device = await createTestDevice();
   device.services.matTransport.setBluetooth('denied');
-  await renderApp(device, { route: ['Tabs', { screen: 'Mat' }] });
+  await renderTab(device, 'Mat');
   await screen.findByText('Allow Bluetooth to measure');
   return device.services.matTransport;
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp } from '@/dev/testing/render-app';
+import { fillField, pressButton, pressElement } from '@/dev/testing/screen-steps';
 import { storeAthlete } from '@/dev/testing/test-database';
 import { listUnfinishedSessions } from '@/lib/database/recordings';
 import { loadSettingsStore, type Settings } from '@/lib/settings';
@@ -11,7 +11,7 @@ async function openSheet(bodyMassSource: Settings['bodyMassSource'], massKg = 68
   const athlete = await storeAthlete(device.database, { massKg });
   (await loadSettingsStore(device.services.storage)).setState({ bodyMassSource });
   await renderApp(device, { route: ['AthleteDetail', { athleteId: athlete.id }] });
-  fireEvent.press((await screen.findAllByRole('button', { name: 'New session' }))[0]!);
+  await pressElement((await screen.findAllByRole('button', { name: 'New session' }))[0]!);
   return { listSessions: () => device.database.read(listUnfinishedSessions) };
 }
 

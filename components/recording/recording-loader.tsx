@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { ErrorView, LoadingRows, ScreenLayout, StackHeader } from '@/components/ui';
-import { useCloseWhenRemoved } from '@/hooks/use-close-when-removed';
+import { LoadingScreen } from '@/components/ui';
+import { useCloseWithToast } from '@/hooks/use-close-with-toast';
 import { useRecording } from '@/hooks/use-recording';
 import type { Recording } from '@/lib/database/recordings';
 
@@ -13,14 +12,13 @@ type RecordingLoaderProps = {
 };
 
 export function RecordingLoader({ title, sessionId, children }: RecordingLoaderProps) {
-  const navigation = useNavigation();
   const { data: recording, isError, refetch } = useRecording(sessionId);
-  useCloseWhenRemoved(recording === null, 'This session was ended or deleted on another device.');
+  useCloseWithToast(
+    recording === null,
+    'caution',
+    'This session was ended or deleted on another device.',
+  );
 
   if (recording) return children(recording);
-  return (
-    <ScreenLayout header={<StackHeader title={title} onBack={navigation.goBack} />}>
-      {isError ? <ErrorView onRetry={() => void refetch()} /> : <LoadingRows rowHeight={104} />}
-    </ScreenLayout>
-  );
+  return <LoadingScreen title={title} isError={isError} onRetry={refetch} rowHeight={104} />;
 }

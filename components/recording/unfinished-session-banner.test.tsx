@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
 import { openSession, sendJumps } from '@/dev/testing/recording';
 import { renderApp } from '@/dev/testing/render-app';
+import { pressButton } from '@/dev/testing/screen-steps';
 
 async function restartDuringSession() {
   const device = await openSession('smart');

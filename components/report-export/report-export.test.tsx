@@ -1,7 +1,12 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressDialogButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, TEST_LOGIN, type TestDevice } from '@/dev/testing/render-app';
+import {
+  fillField,
+  pressButton,
+  pressDialogButton,
+  toggleCheckbox,
+} from '@/dev/testing/screen-steps';
 import { buildSmartJumps, FULL_SESSION_HEIGHTS } from '@/dev/testing/smart-trials';
 import { storeAthlete, storeSession } from '@/dev/testing/test-database';
 import { getAthlete } from '@/lib/database/athletes';
@@ -72,7 +77,7 @@ describe('Export PDF', () => {
     await openReport({}, { notes: 'Stiff ankle' });
 
     await pressButton('Export PDF');
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Include session notes' }));
+    await toggleCheckbox('Include session notes');
     await pressDialogButton('PDF options', 'Export PDF');
 
     expect(await waitForSharedDocument()).toContain('Stiff ankle');

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
 import { radius, spacing, type Theme } from '@/constants/theme';
 import { useStyles, useTheme } from '@/context/theme-context';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { formatBandLimits } from '@/lib/format/band-limits';
 import { BANDS, calculateScalePosition, getBand, type BandedIndicator } from '@/lib/metrics/bands';
 
@@ -11,8 +12,6 @@ const INACTIVE_OPACITY = 0.38;
 const SEGMENT_HEIGHT = 8;
 const MARKER_WIDTH = 9;
 const MARKER_HEIGHT = 22;
-/** In a narrower window, "Moderate 5–9.9" would break at its dash. */
-const MIN_SINGLE_LINE_WINDOW_WIDTH = 360;
 
 type BandScaleProps = { indicator: BandedIndicator; valuePct: number };
 
@@ -20,8 +19,8 @@ export function BandScale({ indicator, valuePct }: BandScaleProps) {
   const styles = useStyles(createStyles);
   const { tones } = useTheme();
   const formatter = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_LINE_WINDOW_WIDTH;
+  // In a compact window, "Moderate 5–9.9" would break at its dash.
+  const isCompact = useIsCompact();
   const activeBand = getBand(indicator, valuePct);
   const limits = BANDS[indicator].map((band) => formatBandLimits(indicator, band, formatter));
 
@@ -41,7 +40,7 @@ export function BandScale({ indicator, valuePct }: BandScaleProps) {
             color={band === activeBand ? 'textPrimary' : 'textTertiary'}
             align="center"
           >
-            {isNarrow ? limits[index]?.replace(' ', '\n') : limits[index]}
+            {isCompact ? limits[index]?.replace(' ', '\n') : limits[index]}
           </AppText>
         </View>
       ))}

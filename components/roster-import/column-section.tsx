@@ -8,6 +8,7 @@ import { useStyles } from '@/context/theme-context';
 import type { RosterPreview } from '@/hooks/use-roster-preview';
 import { getColumnTitle, type RosterColumn } from '@/lib/csv/roster-columns';
 import { FIELD_LABELS, type ColumnFormat } from '@/lib/csv/roster-fields';
+import { joinDetails } from '@/lib/format/text';
 
 const MIN_TILE_WIDTH = 130;
 
@@ -71,7 +72,7 @@ export function ColumnSection({ preview }: ColumnSectionProps) {
 
 function describeReading({ field, format }: RosterColumn): string {
   if (field === null) return 'Not imported';
-  return [FIELD_LABELS[field], format && SHORT_FORMAT_LABELS[format]].filter(Boolean).join(' · ');
+  return joinDetails([FIELD_LABELS[field], format && SHORT_FORMAT_LABELS[format]]);
 }
 
 function getReadingColor({ field, question }: RosterColumn): ColorName {

@@ -2,10 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { ActionButton, BottomSheet, FormTextField } from '@/components/ui';
-import { athleteSchema } from '@/lib/athletes/athlete-schema';
+import { bodyMassSchema } from '@/lib/athletes/athlete-schema';
 import type { PreviewRow } from '@/lib/csv/roster-preview';
-
-const bodyMassSchema = athleteSchema.pick({ massKg: true });
 
 type MassSheetProps = {
   row: PreviewRow;

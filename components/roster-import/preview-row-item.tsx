@@ -8,7 +8,7 @@ import type { AthleteDraft } from '@/lib/csv/roster-rows';
 import { formatDate } from '@/lib/format/dates';
 import type { Formatter } from '@/lib/format/formatter';
 import { SEX_LABELS } from '@/lib/format/profile';
-import { attachUnits } from '@/lib/format/text';
+import { attachUnits, joinDetails } from '@/lib/format/text';
 
 type PreviewRowItemProps = {
   row: PreviewRow;
@@ -96,7 +96,7 @@ function describeDraft(draft: AthleteDraft, { formatBodyMeasure }: Formatter): s
     draft.sex && SEX_LABELS[draft.sex],
     draft.team,
   ];
-  return attachUnits(parts.filter(Boolean).join(' · '));
+  return attachUnits(joinDetails(parts));
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressDialogButton } from '@/dev/testing/account-steps';
-import { createTestDevice, renderApp, TEST_LOGIN } from '@/dev/testing/render-app';
+import { createTestDevice, OTHER_LOGIN, renderApp, TEST_LOGIN } from '@/dev/testing/render-app';
+import { fillField, pressButton, pressDialogButton } from '@/dev/testing/screen-steps';
+import { rejectOldestEntry } from '@/dev/testing/sync-steps';
 import { storeAthlete } from '@/dev/testing/test-database';
 import { createShare } from '@/lib/database/shares';
-import { listWaitingEntries, rejectEntry } from '@/lib/database/upload-queue';
-
-const OMAR = { email: 'omar@example.com', password: 'battery-staple', displayName: 'Omar' };
 
 async function openShareSheet({ isVerified = true } = {}) {
   const device = await createTestDevice({ isVerified });
-  device.server.accounts.signUp(OMAR, { emailVerified: true });
+  device.server.accounts.signUp(OTHER_LOGIN, { emailVerified: true });
   const athlete = await storeAthlete(device.database);
   await renderApp(device, { route: ['AthleteDetail', { athleteId: athlete.id }] });
   await pressButton('Share with colleague');
@@ -23,7 +21,7 @@ async function shareAthlete(colleagueEmail: string) {
 }
 
 it.each([
-  [OMAR.email, 'Has read-only access'],
+  [OTHER_LOGIN.email, 'Has read-only access'],
   ['new@example.com', 'Waiting for their verified account'],
 ])('lists a share with %s as "%s"', async (email, expectedState) => {
   await openShareSheet();
@@ -37,7 +35,7 @@ it('queues a share while offline', async () => {
   const { server } = await openShareSheet();
   server.failRequests('offline');
 
-  await shareAthlete(OMAR.email);
+  await shareAthlete(OTHER_LOGIN.email);
 
   expect(await screen.findByText('Starts at the next sync')).toBeOnTheScreen();
 });
@@ -52,19 +50,19 @@ it('refuses the owner’s address', async () => {
 
 it('refuses a second share with one address', async () => {
   await openShareSheet();
-  await shareAthlete(OMAR.email);
+  await shareAthlete(OTHER_LOGIN.email);
   await screen.findByText('Has read-only access');
 
-  await shareAthlete(OMAR.email);
+  await shareAthlete(OTHER_LOGIN.email);
 
   expect(await screen.findByText('Already shared with this address')).toBeOnTheScreen();
 });
 
 it('revokes a share after confirmation', async () => {
   const { server } = await openShareSheet();
-  await shareAthlete(OMAR.email);
+  await shareAthlete(OTHER_LOGIN.email);
 
-  await pressButton(`Revoke ${OMAR.email}`);
+  await pressButton(`Revoke ${OTHER_LOGIN.email}`);
   await pressDialogButton('Revoke access?', 'Revoke');
 
   await waitFor(() =>
@@ -74,11 +72,11 @@ it('revokes a share after confirmation', async () => {
 
 it('says that access lasts until an offline revocation is sent', async () => {
   const { server } = await openShareSheet();
-  await shareAthlete(OMAR.email);
+  await shareAthlete(OTHER_LOGIN.email);
   await screen.findByText('Has read-only access');
   server.failRequests('offline');
 
-  await pressButton(`Revoke ${OMAR.email}`);
+  await pressButton(`Revoke ${OTHER_LOGIN.email}`);
   await pressDialogButton('Revoke access?', 'Revoke');
 
   expect(await screen.findByText('Access ends at the next sync')).toBeOnTheScreen();
@@ -87,11 +85,10 @@ it('says that access lasts until an offline revocation is sent', async () => {
 it('removes a rejected share, whose revocation the server would reject too', async () => {
   const device = await createTestDevice();
   const athlete = await storeAthlete(device.database);
-  await device.database.write(async (transaction) => {
-    await createShare(transaction, athlete.id, 'omar@club.local');
-    const [entry] = await listWaitingEntries(transaction, 1);
-    await rejectEntry(transaction, entry!, { rejectionReason: 'invalid', awaitedParentId: null });
-  });
+  await device.database.write((transaction) =>
+    createShare(transaction, athlete.id, 'omar@club.local'),
+  );
+  await rejectOldestEntry(device);
   device.server.failRequests('offline');
   await renderApp(device, { route: ['AthleteDetail', { athleteId: athlete.id }] });
   await pressButton('Share with colleague');
@@ -110,7 +107,7 @@ it('tells an unverified owner why invitations wait', async () => {
 
 it('asks before discarding a typed address', async () => {
   await openShareSheet();
-  await fillField('Colleague’s e-mail', OMAR.email);
+  await fillField('Colleague’s e-mail', OTHER_LOGIN.email);
 
   await pressButton('Close');
 

@@ -1,13 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
-import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { emitAppState } from '@/dev/testing/app-state';
+import { startTestsAtNoon } from '@/dev/testing/clock';
+import { createTestDevice, renderTab } from '@/dev/testing/render-app';
+import { pressButton } from '@/dev/testing/screen-steps';
 import { addAthlete, addSession } from '@/dev/testing/sync-steps';
 
-function renderSettings(device: TestDevice) {
-  return renderApp(device, { route: ['Tabs', { screen: 'Settings' }] });
-}
+startTestsAtNoon();
 
 /** Shows Settings with five changes that could not be uploaded, then lets the server answer. */
 async function renderAfterOutage() {
@@ -15,14 +14,14 @@ async function renderAfterOutage() {
   await addSession(device, await addAthlete(device));
   // The long Retry-After keeps the engine's own retry out of the test.
   device.server.refuseRequests({ status: 503, code: 'unavailable', retryAfterSeconds: 3600 });
-  await renderSettings(device);
+  await renderTab(device, 'Settings');
   await screen.findByText('The cloud isn’t available');
   device.server.clearFault();
   return device;
 }
 
 it('says when everything was backed up', async () => {
-  await renderSettings(await createTestDevice());
+  await renderTab(await createTestDevice(), 'Settings');
 
   expect(await screen.findByText('Everything is backed up')).toBeVisible();
   expect(screen.getByText(/^Last synced today, \d+:\d\d$/)).toBeVisible();
@@ -33,7 +32,7 @@ it('counts the changes that wait while the device is offline', async () => {
   await addSession(device, await addAthlete(device));
   device.server.failRequests('offline');
 
-  await renderSettings(device);
+  await renderTab(device, 'Settings');
 
   expect(await screen.findByText('Can’t reach the cloud')).toBeVisible();
   expect(screen.getByText('5 waiting')).toBeVisible();
@@ -66,10 +65,9 @@ it('uploads when the network returns', async () => {
 });
 
 it('uploads when the app returns to the foreground', async () => {
-  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
   await renderAfterOutage();
 
-  await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await emitAppState('active');
 
   expect(await screen.findByText('0 waiting')).toBeVisible();
 });
@@ -77,7 +75,7 @@ it('uploads when the app returns to the foreground', async () => {
 it('leads to sign-in after a refused refresh', async () => {
   const device = await createTestDevice();
   device.server.refuseRequests({ status: 401, code: 'invalid_token' });
-  const { navigation } = await renderSettings(device);
+  const { navigation } = await renderTab(device, 'Settings');
 
   await pressButton('Sign in to sync');
 

@@ -1,17 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BaselineChart } from '@/components/team/baseline-chart';
 import { AppText } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useLayout } from '@/hooks/use-layout';
 import { MISSING_VALUE } from '@/lib/format/formatter';
 import type { AthleteResult } from '@/lib/team/ranking';
 
 const CHANGE_WIDTH = 50;
 const CELL_WIDTHS = { phone: 116, centered: 220, split: 400 } as const;
-/** In a narrower window, or with large text, the chart gives its width to the name. */
-const MIN_CHART_WINDOW_WIDTH = 360;
 
 export function BaselineHeading() {
   const { width, hasChart } = useCellLayout();
@@ -59,8 +58,7 @@ export function BaselineCell({ result, color = 'textSecondary' }: BaselineCellPr
 
 function useCellLayout(): { width: number; hasChart: boolean } {
   const layout = useLayout();
-  const { width, fontScale } = useWindowDimensions();
-  const hasChart = width / fontScale >= MIN_CHART_WINDOW_WIDTH;
+  const hasChart = !useIsCompact();
   return { hasChart, width: hasChart ? CELL_WIDTHS[layout] : CHANGE_WIDTH };
 }
 

@@ -5,7 +5,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { calculateHeightCm } from '@/lib/metrics/measures';
 import type { Recorder } from '@/lib/recording/recorder';
 
-/** Offers to count the flight that the recorder took for one athlete replacing another. */
+/** Offers to count the flight that the recorder classified as a change of athletes. */
 export function HeldJumpNotice({ recorder }: { recorder: Recorder }) {
   const heldJump = useStore(recorder.store, (state) => state.heldJump);
   const formatter = useFormatter();

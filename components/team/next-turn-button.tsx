@@ -19,7 +19,7 @@ type NextTurnButtonProps = {
   onFinish: () => void;
 };
 
-/** Disabled until the athlete has jumped, so that a double tap cannot pass over the next one. */
+/** Disabled until the athlete has jumped, so that a double tap cannot skip the next one. */
 export function NextTurnButton(props: NextTurnButtonProps) {
   const { recorder, test, isFinishing, onNext, onFinish } = props;
   const isDisabled = useStore(

@@ -13,6 +13,7 @@ import {
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TeamMember } from '@/lib/database/teams';
+import { joinDetails } from '@/lib/format/text';
 
 type ParticipantPickerProps = {
   members: TeamMember[];
@@ -41,7 +42,7 @@ export function ParticipantPicker({
           aria-label={name}
           aria-checked={isSelected}
           title={name}
-          subtitle={[team, `${formatter.formatBodyMeasure(massKg)} kg`].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([team, `${formatter.formatBodyMeasure(massKg)} kg`])}
           numberOfLines={2}
           leading={<Avatar name={name} />}
           trailing={

@@ -2,12 +2,12 @@ import { MeasureRow, Panel } from '@/components/ui';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { TeamTestSummary } from '@/lib/database/team-test-summary';
 import { getKeyGesture } from '@/lib/team/protocols';
-import { calculateMeanResult, countBelowNormal, MEASURE_NAMES } from '@/lib/team/ranking';
+import { calculateMeanResult, countResultsBelowNormal, MEASURE_NAMES } from '@/lib/team/ranking';
 
 export function SummaryStrip({ summary: { test, results } }: { summary: TeamTestSummary }) {
   const formatter = useFormatter();
   const testedCount = results.filter(({ sessionId }) => sessionId !== null).length;
-  const belowCount = countBelowNormal(results);
+  const belowCount = countResultsBelowNormal(results);
 
   return (
     <Panel isPadded={false}>

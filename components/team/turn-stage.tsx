@@ -14,7 +14,12 @@ import type { Recorder } from '@/lib/recording/recorder';
 import { getStepStates } from '@/lib/recording/smart-steps';
 import { getStepGesture } from '@/lib/team/protocols';
 import { listStandings, type EarlierHeights } from '@/lib/team/standings';
-import { countPresent, getTurnNumber, isSmartStepStart, type TurnChange } from '@/lib/team/turns';
+import {
+  countPresentAthletes,
+  getTurnNumber,
+  isSmartStepStart,
+  type TurnChange,
+} from '@/lib/team/turns';
 
 export type TurnStageProps = {
   recorder: Recorder;
@@ -33,7 +38,7 @@ export function TurnStage({ recorder, turn, earlierHeights, onChange }: TurnStag
 
   const isSmart = test.protocol === 'smart';
   const gesture = getStepGesture(test.protocol, test.stepIndex);
-  const position = `Athlete ${getTurnNumber(test)} of ${countPresent(test)}`;
+  const position = `Athlete ${getTurnNumber(test)} of ${countPresentAthletes(test)}`;
   const sessionTrials = trials.filter(({ sessionId }) => sessionId === target.session.id);
   const hasResult = standing.bestHeightCm !== null;
   // The split layout has the guide beside the readout.

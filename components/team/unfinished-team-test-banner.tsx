@@ -10,7 +10,7 @@ import { formatTeamTestSubtitle } from '@/lib/team/protocols';
 /** Offers Resume, Finish and Abandon for a team test that this device left in progress. */
 export function UnfinishedTeamTestBanner() {
   const navigation = useNavigation();
-  const { data = [] } = useDatabaseQuery(['unfinishedTeamTests'], listUnfinishedTeamTests);
+  const { data = [] } = useDatabaseQuery(['unfinished-team-tests'], listUnfinishedTeamTests);
 
   return data.map(({ test, trialCount }) => (
     <UnfinishedNotice

@@ -17,6 +17,7 @@ export { IconButton } from './icon-button';
 export { IconTile } from './icon-tile';
 export { ListItem } from './list-item';
 export { LoadingRows } from './loading-rows';
+export { LoadingScreen } from './loading-screen';
 export { Logo, LogoMark } from './logo';
 export { MeasureRow, type Measure } from './measure-row';
 export { MeasureValue } from './measure-value';

@@ -103,6 +103,8 @@ function createApiProcess(options: BackendOptions, apiUrl: string): ServerProces
       `--port=${options.ports.api}`,
       '--timeout-graceful-shutdown=2',
       '--no-access-log',
+      // While sql.js blocks its event loop, a Node client misses the close of an idle socket.
+      '--timeout-keep-alive=3600',
       ...options.uvicornArgs,
     ],
     cwd: SERVER_DIRECTORY,

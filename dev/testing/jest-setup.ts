@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 import { View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -9,6 +9,10 @@ Object.assign(View.prototype, { getBoundingClientRect: () => ({ width: 0, height
 
 // `findBy` waits for real SQL, which exceeds the default of one second on a loaded CI machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+// The automatic cleanup yields to timers before it unmounts, which lets them render outside `act`.
+// Importing from `pure` registers this hook first.
+afterEach(cleanup);
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

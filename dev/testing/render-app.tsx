@@ -3,7 +3,7 @@ import { createRef } from 'react';
 import type { NavigationContainerRef } from '@react-navigation/native';
 
 import { Root } from '@/app/root';
-import type { StackParams } from '@/app/routes';
+import type { StackParams, TabParams } from '@/app/routes';
 import { createInMemoryServer, type InMemoryServer } from '@/dev/in-memory-server';
 import { rememberSimulatedMat } from '@/dev/mat/remember-simulated-mat';
 import { TEST_ASSESSOR_ID } from '@/dev/testing/builders';
@@ -16,6 +16,12 @@ export const TEST_LOGIN = {
   email: 'dana.reyes@example.com',
   password: 'correct-horse-battery',
   displayName: 'Dana Reyes',
+};
+
+export const OTHER_LOGIN = {
+  email: 'omar@example.com',
+  password: 'battery-staple',
+  displayName: 'Omar',
 };
 
 export type TestDevice = {
@@ -62,4 +68,8 @@ export async function renderApp({ services }: TestDevice, options: RenderOptions
   await waitFor(() => expect(navigationRef.current?.isReady()).toBe(true));
   if (route) await act(async () => navigationRef.current?.navigate(...route));
   return { navigation: navigationRef.current! };
+}
+
+export function renderTab(device: TestDevice, screen: keyof TabParams) {
+  return renderApp(device, { route: ['Tabs', { screen }] });
 }

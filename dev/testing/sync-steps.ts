@@ -7,6 +7,7 @@ import type { Database } from '@/lib/database/database';
 import { insertRecords, updateRecord } from '@/lib/database/record-writes';
 import { RECORD_TABLES } from '@/lib/database/schema/records';
 import { createSession } from '@/lib/database/sessions';
+import { listWaitingEntries, rejectEntry } from '@/lib/database/upload-queue';
 import type {
   Athlete,
   AthleteProfile,
@@ -95,4 +96,13 @@ export function readRecords({ database }: Device): Promise<DeviceRecords> {
 
 export function failRequest(): Promise<never> {
   return Promise.reject(new ApiError('The request was lost'));
+}
+
+/** Marks the oldest waiting change as invalid, as a refusal from the server does. */
+export function rejectOldestEntry({ database }: Device): Promise<void> {
+  return database.write(async (transaction) => {
+    const [entry] = await listWaitingEntries(transaction, 1);
+    if (!entry) throw new Error('The upload queue has no waiting entry');
+    await rejectEntry(transaction, entry, { rejectionReason: 'invalid', awaitedParentId: null });
+  });
 }

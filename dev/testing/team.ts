@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
 import { sendJumps } from '@/dev/testing/recording';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { pressButton } from '@/dev/testing/screen-steps';
 import { storeTeamTest } from '@/dev/testing/team-database';
 import { listTeamTestTrials, getTeamTestDetail } from '@/lib/database/team-tests';
 import type { Athlete } from '@/lib/records';

@@ -1,7 +1,8 @@
-import { addDays, format, isExists, isFuture } from 'date-fns';
+import { addDays, isExists, isFuture } from 'date-fns';
 
 import { foldText, indexSynonyms } from '@/lib/csv/cell-text';
 import type { ColumnFormat } from '@/lib/csv/roster-fields';
+import { formatCalendarDate } from '@/lib/format/calendar-date';
 
 const MONTHS_BY_NAME = indexSynonyms({
   '1': 'jan january ene enero',
@@ -31,7 +32,7 @@ const SERIAL_NUMBER_EPOCH = new Date(1899, 11, 30);
 export function parseBirthDate(text: string, order: ColumnFormat): string | null {
   const dateText = foldText(text).replace(TIME_PATTERN, '');
   if (SERIAL_NUMBER_PATTERN.test(dateText)) {
-    return formatIsoDate(addDays(SERIAL_NUMBER_EPOCH, parseInt(dateText, 10)));
+    return formatCalendarDate(addDays(SERIAL_NUMBER_EPOCH, parseInt(dateText, 10)));
   }
 
   const tokens = dateText.replace(COMPACT_ISO_PATTERN, '$1-$2-$3').match(/\d+|[a-z]+/g) ?? [];
@@ -52,9 +53,7 @@ function buildDate(yearText: string, monthText: string, dayText: string): string
   const day = Number(dayText);
   let year = Number(yearText);
   if (yearText.length === 2) year += isFuture(new Date(2000 + year, monthIndex, day)) ? 1900 : 2000;
-  return isExists(year, monthIndex, day) ? formatIsoDate(new Date(year, monthIndex, day)) : null;
-}
-
-function formatIsoDate(date: Date): string {
-  return format(date, 'yyyy-MM-dd');
+  return isExists(year, monthIndex, day)
+    ? formatCalendarDate(new Date(year, monthIndex, day))
+    : null;
 }

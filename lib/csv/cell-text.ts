@@ -7,7 +7,7 @@ export function foldText(text: string): string {
   return normalizeSearchText(text.normalize('NFKC'));
 }
 
-/** True for an empty cell and for what people type in place of an unknown value. */
+/** True for an empty cell and for a marker of an unknown value, such as "n/a". */
 export function isPlaceholder(text: string): boolean {
   return PLACEHOLDER_PATTERN.test(foldText(text));
 }

@@ -77,17 +77,20 @@ it('writes the indicators of a Smart session', async () => {
   ]);
 });
 
-it('limits the rows to the scope', async () => {
+it.each([
+  ['session', 1],
+  ['athlete', 2],
+  ['team', 3],
+  ['all', 4],
+] as const)('limits the scope "%s" to %i rows', async (kind, expectedRowCount) => {
   const senior = await storeAthlete(database, { team: 'Seniors' });
   const session = await storeSession(database, senior, { trials: [{}] });
   await storeSession(database, senior, { trials: [{}] });
   await storeSession(database, await storeAthlete(database, { team: 'Seniors' }), { trials: [{}] });
   await storeSession(database, await storeAthlete(database), { trials: [{}] });
+  const scope = { kind, sessionId: session.id, athleteId: senior.id, team: 'Seniors' };
 
-  expect(await exportRows({ scope: { kind: 'session', sessionId: session.id } })).toHaveLength(1);
-  expect(await exportRows({ scope: { kind: 'athlete', athleteId: senior.id } })).toHaveLength(2);
-  expect(await exportRows({ scope: { kind: 'team', team: 'Seniors' } })).toHaveLength(3);
-  expect(await exportRows({ scope: { kind: 'all' } })).toHaveLength(4);
+  expect(await exportRows({ scope })).toHaveLength(expectedRowCount);
 });
 
 it('omits deleted sessions and the sessions of deleted athletes', async () => {

@@ -1,5 +1,3 @@
-import { format } from 'date-fns';
-
 import { iterateBatches, type ProgressListener } from '@/lib/batches';
 import { BYTE_ORDER_MARK, formatCsvRows, type CsvValue } from '@/lib/csv/csv-format';
 import {
@@ -17,6 +15,7 @@ import {
   listSessionDetails,
   type ExportScope,
 } from '@/lib/database/exports';
+import { formatCalendarDate } from '@/lib/format/calendar-date';
 import type { DecimalSeparator } from '@/lib/format/decimal-separator';
 import { sanitizeFileName } from '@/lib/format/file-name';
 
@@ -49,7 +48,7 @@ export async function* generateCsv(
 }
 
 export function createExportFileName(kind: ExportKind, subject: string, now = new Date()): string {
-  return `${sanitizeFileName(subject)} ${kind} ${format(now, 'yyyy-MM-dd')}.csv`.trim();
+  return `${sanitizeFileName(subject)} ${kind} ${formatCalendarDate(now)}.csv`.trim();
 }
 
 async function* generatePages(

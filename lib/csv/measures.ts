@@ -22,7 +22,7 @@ const INCHES_PER_FOOT = 12;
 const KG_PER_UNIT: UnitFactors = { kg: 1, lb: KG_PER_LB, st: KG_PER_LB * LB_PER_STONE };
 const CM_PER_UNIT: UnitFactors = { cm: 1, m: 100, in: CM_PER_INCH };
 
-/** Nobody is this short in centimetres or inches, so a smaller height is in metres. */
+/** A smaller height is invalid in centimetres and in inches, so it is read as metres. */
 const MAX_HEIGHT_M = 3;
 
 const QUANTITY_PATTERN = /^(\d+(?:[.,]\d*)?(?:e[+-]?\d+)?) ?([a-z]*|")\.?$/;

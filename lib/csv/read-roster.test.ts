@@ -133,6 +133,10 @@ describe('another way of saving a roster', () => {
   });
 });
 
+it('reads a roster at the row limit', () => {
+  expect(readRosterText(buildRosterCsv(MAX_ROSTER_ROWS))[0].rows).toHaveLength(MAX_ROSTER_ROWS);
+});
+
 describe('a refused roster', () => {
   it('is not read when it exceeds the size limit', async () => {
     const file = { name: 'large.csv', byteCount: MAX_ROSTER_BYTES + 1, readBytes: jest.fn() };
@@ -142,7 +146,6 @@ describe('a refused roster', () => {
   });
 
   it('has more rows than the limit', () => {
-    expect(readRosterText(buildRosterCsv(MAX_ROSTER_ROWS))[0].rows).toHaveLength(MAX_ROSTER_ROWS);
     expect(() => readRosterText(buildRosterCsv(MAX_ROSTER_ROWS + 1))).toThrow('limit is 5,000');
   });
 

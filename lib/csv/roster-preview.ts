@@ -24,7 +24,7 @@ export function buildPreviewRows(
 
   // Two people can share a name, so only a row that is equal in every field repeats another.
   function findDuplicateReason({ rowNumber, draft, problems }: RosterRow): string | null {
-    // An unreadable birth date may belong to a namesake.
+    // An unreadable birth date may belong to another athlete of the same name.
     if (draft.name === null || problems.some(({ field }) => field === 'birthDate')) return null;
     if (isExisting(draft.name, draft.birthDate)) return 'Already in your roster';
     const key = JSON.stringify(draft);

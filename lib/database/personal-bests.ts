@@ -1,8 +1,8 @@
-import { and, between, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Reader } from '@/lib/database/database';
+import { filterCompletedSessions, filterCountedTrials } from '@/lib/database/result-filters';
 import { sessions, trials } from '@/lib/database/schema/records';
-import { MAX_VALID_FLIGHT_MS, MIN_VALID_FLIGHT_MS } from '@/lib/metrics/measures';
 import type { PersonalBest } from '@/lib/recording/highlight';
 
 export function listPersonalBests({ db }: Reader, athleteIds: string[]): Promise<PersonalBest[]> {
@@ -15,14 +15,6 @@ export function listPersonalBests({ db }: Reader, athleteIds: string[]): Promise
     })
     .from(trials)
     .innerJoin(sessions, eq(sessions.id, trials.sessionId))
-    .where(
-      and(
-        inArray(trials.athleteId, athleteIds),
-        eq(trials.discarded, false),
-        between(trials.flightMs, MIN_VALID_FLIGHT_MS, MAX_VALID_FLIGHT_MS),
-        eq(sessions.status, 'completed'),
-        eq(sessions.deleted, false),
-      ),
-    )
+    .where(and(filterCountedTrials(athleteIds), filterCompletedSessions()))
     .groupBy(trials.athleteId, trials.gesture, trials.label);
 }

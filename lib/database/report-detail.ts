@@ -1,6 +1,7 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { Reader } from '@/lib/database/database';
+import { filterCompletedSessions } from '@/lib/database/result-filters';
 import { sessions } from '@/lib/database/schema/records';
 import { getSessionDetail, type SessionDetail } from '@/lib/database/sessions';
 import { getHeightTrend } from '@/lib/database/trends';
@@ -35,10 +36,8 @@ async function getPreviousSmartSession(
     .where(
       and(
         eq(sessions.athleteId, session.athleteId),
-        lt(sessions.startedAt, session.startedAt),
         eq(sessions.protocol, 'smart'),
-        eq(sessions.status, 'completed'),
-        eq(sessions.deleted, false),
+        filterCompletedSessions(session.startedAt),
       ),
     )
     .orderBy(desc(sessions.startedAt))

@@ -65,7 +65,7 @@ it('keeps one session for an athlete across the Smart steps', async () => {
   expect(target).toMatchObject({ gesture: 'CMJ', session: { id: turn.target.session.id } });
 });
 
-it('passes over a current athlete who was deleted', async () => {
+it('skips a current athlete who was deleted', async () => {
   const { database, turn, changeTurn } = await openFirstTurn();
 
   await database.write((transaction) => deleteAthlete(transaction, turn.target.session.athleteId));

@@ -1,22 +1,18 @@
-import { and, between, eq, inArray, isNotNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { TrendPoint } from '@/lib/charts/trend';
 import type { Reader } from '@/lib/database/database';
-import { inIds } from '@/lib/database/in-ids';
+import { filterCompletedSessions, filterCountedTrials } from '@/lib/database/result-filters';
 import { reports, sessions, trials } from '@/lib/database/schema/records';
 import { SMART_GESTURES, type SmartGesture } from '@/lib/gestures';
-import { MAX_VALID_FLIGHT_MS, MIN_VALID_FLIGHT_MS } from '@/lib/metrics/measures';
 import { getGroupKey, getGroupName } from '@/lib/metrics/trials';
 import type { Indicators } from '@/lib/records';
 
 // A trend has one point per completed session, oldest first.
 
-type TrendOptions = {
+type HeightTrendOptions = {
   /** Only sessions that started before this time. */
   before?: string;
-};
-
-type HeightTrendOptions = TrendOptions & {
   /** Only this many of each athlete's latest points. */
   pointLimit?: number;
 };
@@ -54,7 +50,11 @@ export async function listHeightTrends(
     .from(trials)
     .innerJoin(sessions, eq(sessions.id, trials.sessionId))
     .where(
-      and(filterCountedTrials(athleteIds), eq(trials.gesture, gesture), filterSessions(before)),
+      and(
+        filterCountedTrials(athleteIds),
+        eq(trials.gesture, gesture),
+        filterCompletedSessions(before),
+      ),
     )
     .groupBy(trials.athleteId, trials.sessionId)
     .as('points');
@@ -101,7 +101,7 @@ export async function getHeightTrendsByGesture(
       and(
         filterCountedTrials([athleteId]),
         inArray(trials.gesture, SMART_GESTURES),
-        filterSessions(),
+        filterCompletedSessions(),
       ),
     )
     .groupBy(trials.gesture, trials.sessionId)
@@ -123,7 +123,6 @@ export async function listReactiveTrends(
   { db }: Reader,
   athleteIds: readonly string[],
   measure: ReactiveMeasure,
-  { before }: TrendOptions = {},
 ): Promise<Map<string, ReactiveTrend[]>> {
   const rows = await db
     .select({
@@ -141,7 +140,7 @@ export async function listReactiveTrends(
       and(
         filterCountedTrials(athleteIds),
         isNotNull(REACTIVE_VALUES[measure]),
-        filterSessions(before),
+        filterCompletedSessions(),
       ),
     )
     .groupBy(trials.sessionId, trials.gesture, trials.label)
@@ -181,23 +180,6 @@ export function listIndicatorPoints({ db }: Reader, athleteId: string): Promise<
     })
     .from(reports)
     .innerJoin(sessions, eq(sessions.id, reports.sessionId))
-    .where(and(eq(reports.athleteId, athleteId), filterSessions()))
+    .where(and(eq(reports.athleteId, athleteId), filterCompletedSessions()))
     .orderBy(sessions.startedAt, sessions.id);
-}
-
-/** The SQL form of `isCountedTrial`. */
-function filterCountedTrials(athleteIds: readonly string[]): SQL | undefined {
-  return and(
-    inIds(trials.athleteId, athleteIds),
-    eq(trials.discarded, false),
-    between(trials.flightMs, MIN_VALID_FLIGHT_MS, MAX_VALID_FLIGHT_MS),
-  );
-}
-
-function filterSessions(before?: string): SQL | undefined {
-  return and(
-    eq(sessions.status, 'completed'),
-    eq(sessions.deleted, false),
-    before === undefined ? undefined : lt(sessions.startedAt, before),
-  );
 }

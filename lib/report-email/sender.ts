@@ -9,7 +9,7 @@ import {
   type ReportEmail,
 } from '@/lib/database/report-emails';
 import type { Unsubscribe } from '@/lib/services';
-import { calculateBackoffMs } from '@/lib/sync/backoff';
+import { calculateRetryDelayMs } from '@/lib/sync/backoff';
 import type { SyncEngine } from '@/lib/sync/engine';
 
 type SenderOptions = {
@@ -78,14 +78,13 @@ export function startEmailSender({ database, syncEngine, sendEmail }: SenderOpti
     if (signal.aborted) return;
     if (!(error instanceof ApiError)) console.warn('Sending report e-mails failed', error);
     failureCount += 1;
-    const retryAfterMs = (error instanceof ApiError && error.retryAfterMs) || 0;
     clearTimeout(backoffTimer);
     backoffTimer = setTimeout(
       () => {
         backoffTimer = undefined;
         resumeQueue().catch(scheduleRetry);
       },
-      Math.max(calculateBackoffMs(failureCount), retryAfterMs),
+      calculateRetryDelayMs(failureCount, error),
     );
   }
 

@@ -4,7 +4,7 @@ import { ApiError, hasErrorCode } from '@/lib/api/api-error';
 import type { SyncApi } from '@/lib/api/sync';
 import type { Database, WriteOrigin } from '@/lib/database/database';
 import { getSyncState } from '@/lib/database/sync-state';
-import { calculateBackoffMs } from '@/lib/sync/backoff';
+import { calculateRetryDelayMs } from '@/lib/sync/backoff';
 import type { LiveUpdates } from '@/lib/sync/live-updates';
 import { createPausableDownload } from '@/lib/sync/pausable-download';
 import { synchronize, type SyncProgress } from '@/lib/sync/synchronize';
@@ -112,8 +112,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     store.setState({ failure, progress: null });
     failureCount += 1;
     firstUnsentWriteMs = undefined;
-    const retryAfterMs = (error instanceof ApiError && error.retryAfterMs) || 0;
-    scheduleSync(Math.max(calculateBackoffMs(failureCount), retryAfterMs));
+    scheduleSync(calculateRetryDelayMs(failureCount, error));
   }
 
   function handleWrite(origin: WriteOrigin) {

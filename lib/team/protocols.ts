@@ -1,5 +1,5 @@
 import type { TeamTest } from '@/lib/database/schema/team-tests';
-import { formatCount } from '@/lib/format/text';
+import { formatCount, joinDetails } from '@/lib/format/text';
 import { GESTURE_NAMES, SMART_GESTURES, TRIALS_PER_STEP, type SmartGesture } from '@/lib/gestures';
 
 export const TEAM_PROTOCOLS = ['CMJ', 'SJ', 'ABK', 'smart'] as const;
@@ -31,5 +31,5 @@ export function getKeyGesture(protocol: TeamProtocol): SmartGesture {
 /** "Volleyball · 6 athletes · CMJ × 3" */
 export function formatTeamTestSubtitle({ team, participants, protocol }: TeamTest): string {
   const parts = [team, formatCount(participants.length, 'athlete'), getProtocolName(protocol)];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 }

@@ -67,7 +67,7 @@ export function calculateMeanResult(results: readonly AthleteResult[]): number |
   return calculateMean(results.flatMap(({ value }) => value ?? []));
 }
 
-export function countBelowNormal(results: readonly AthleteResult[]): number {
+export function countResultsBelowNormal(results: readonly AthleteResult[]): number {
   return results.filter(({ comparison }) => comparison?.status === 'below').length;
 }
 
@@ -80,7 +80,7 @@ export function formatRankingSummary(
   const mean = calculateMeanResult(results);
   if (mean === null) return `No ${MEASURE_NAMES[measure]} results yet`;
   const meanText = `Mean ${MEASURE_NAMES[measure]} ${formatResultWithUnit(measure, mean, formatter)}`;
-  const belowCount = countBelowNormal(results);
+  const belowCount = countResultsBelowNormal(results);
   if (belowCount === 0) return meanText;
   return `${meanText} · ${formatCount(belowCount, 'athlete')} below normal`;
 }

@@ -1,6 +1,6 @@
 import type { ListedEmail } from '@/lib/database/report-emails';
 import type { TeamTestSummary } from '@/lib/database/team-test-summary';
-import { formatCount } from '@/lib/format/text';
+import { formatCount, joinDetails } from '@/lib/format/text';
 
 type ReportRecipient = { sessionId: string; recipient: string };
 
@@ -29,5 +29,5 @@ export function formatEmailCounts(emails: readonly ListedEmail[]): string {
     waitingCount > 0 && `${formatCount(waitingCount, 'report')} waiting to send`,
     failedCount > 0 && `${formatCount(failedCount, 'report')} not sent`,
   ];
-  return parts.filter(Boolean).join(' · ');
+  return joinDetails(parts);
 }

@@ -42,13 +42,13 @@ export function isLastStep({ protocol, stepIndex }: TeamTest): boolean {
   return stepIndex === listProtocolSteps(protocol).length - 1;
 }
 
-export function countPresent({ participants }: TeamTest): number {
+export function countPresentAthletes({ participants }: TeamTest): number {
   return participants.filter(({ isAbsent }) => !isAbsent).length;
 }
 
 /** The current athlete's number among those present, from 1. */
 export function getTurnNumber(test: TeamTest): number {
-  return countPresent(test) - test.queue.length + 1;
+  return countPresentAthletes(test) - test.queue.length + 1;
 }
 
 /** True during the first turn of a Smart step, when the squad needs its instructions. */
