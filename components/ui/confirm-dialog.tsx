@@ -112,7 +112,8 @@ const createStyles = ({ colors }: Theme) =>
     dialog: {
       flexShrink: 1,
       width: '88%',
-      maxWidth: size.formWidth,
+      // Narrower than the tablet's sheet, which it may cover.
+      maxWidth: 420,
       marginBottom: spacing.xxl,
       borderRadius: radius.sheet,
       borderWidth: size.edge,

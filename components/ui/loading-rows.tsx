@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, type Theme } from '@/constants/theme';
+import { radius, size, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
 
 type LoadingRowsProps = { rowCount?: number; rowHeight?: number };
@@ -20,5 +20,10 @@ export function LoadingRows({ rowCount = 4, rowHeight = 68 }: LoadingRowsProps) 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     rows: { gap: spacing.sm },
-    row: { borderRadius: radius.panel, backgroundColor: colors.panel },
+    row: {
+      borderRadius: radius.panel,
+      borderWidth: size.edge,
+      borderColor: colors.separator,
+      backgroundColor: colors.panel,
+    },
   });
