@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TrialTableHeader } from '@/components/recording/trial-cells';
@@ -19,6 +19,8 @@ type TrialListProps = {
 
 export function TrialList({ trials, isCorrectable, header }: TrialListProps) {
   const items = useMemo(() => listTrialItems(trials), [trials]);
+  // The header fills the first screenful, so it shows before the rows are rendered.
+  const renderedItems = useDeferredValue(items, header ? [] : items);
   const correction = useCorrectTrial();
 
   function createHandler(trial: Trial, discarded: boolean) {
@@ -66,7 +68,7 @@ export function TrialList({ trials, isCorrectable, header }: TrialListProps) {
 
   return (
     <VirtualList
-      data={items}
+      data={renderedItems}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
