@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { Root } from '@/app/root';
+import { keepCoveredScreenLayout } from '@/dev/browser/covered-screens';
 import { applyBrowserFontScale } from '@/dev/browser/font-scale';
 import { createBrowserServices } from '@/dev/browser/services';
 import { ControlPanel } from '@/dev/control-panel/control-panel';
@@ -25,6 +26,7 @@ const { probe, services } = createProbe(switchedServices, simulatedMat);
 if (isBrowser) {
   // Off by default in a browser, which leaves the controls of an inactive tab focusable.
   enableScreens();
+  keepCoveredScreenLayout();
   applyBrowserFontScale();
 }
 
