@@ -30,7 +30,7 @@ export function SmartReportScreen({ navigation, route }: StackScreenProps<'Smart
   const openResult = () => navigation.popTo('SessionResult', { sessionId });
 
   function renderContent() {
-    if (isError) return <ErrorView onRetry={() => void refetch()} />;
+    if (isError) return <ErrorView title="The report didn’t load" onRetry={() => void refetch()} />;
     if (!detail) return <LoadingRows rowCount={3} rowHeight={180} />;
     if (hasReport(detail.session)) return <ReportContent source={detail} />;
     return (
@@ -64,7 +64,7 @@ export function SmartReportScreen({ navigation, route }: StackScreenProps<'Smart
         />
       }
     >
-      <SessionEmails sessionId={sessionId} hidesAccepted />
+      {detail && <SessionEmails sessionId={sessionId} hidesAccepted />}
       {renderContent()}
     </ScreenLayout>
   );

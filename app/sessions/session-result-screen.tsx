@@ -39,7 +39,8 @@ export function SessionResultScreen({ navigation, route }: StackScreenProps<'Ses
   }
 
   function renderContent() {
-    if (isError) return <ErrorView onRetry={() => void refetch()} />;
+    if (isError)
+      return <ErrorView title="The session didn’t load" onRetry={() => void refetch()} />;
     if (!detail) return <LoadingRows rowCount={6} />;
     return <SessionContent detail={detail} onOpenDialog={setDialogName} />;
   }

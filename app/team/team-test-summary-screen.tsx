@@ -6,6 +6,7 @@ import { SummaryStrip } from '@/components/team/summary-strip';
 import { LoadingScreen, ScreenLayout, StackHeader } from '@/components/ui';
 import { useCloseWithToast } from '@/hooks/use-close-with-toast';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useLayout } from '@/hooks/use-layout';
 import { getTeamTestSummary } from '@/lib/database/team-test-summary';
 import { formatRelativeDate } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';
@@ -20,6 +21,7 @@ export function TeamTestSummaryScreen({ navigation, route }: StackScreenProps<'T
     getTeamTestSummary(reader, teamTestId),
   );
   const summary = query.data;
+  const isSplit = useLayout() === 'split';
   useCloseWithToast(summary === null, 'caution', 'This team test is no longer on this device.');
 
   if (!summary) {
@@ -33,6 +35,7 @@ export function TeamTestSummaryScreen({ navigation, route }: StackScreenProps<'T
 
   return (
     <ScreenLayout
+      width={isSplit ? 'full' : 'content'}
       isScrollable={false}
       header={
         <StackHeader title={TITLE} subtitle={joinDetails(subtitle)} onBack={navigation.goBack} />

@@ -2,11 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { ExportButton } from '@/components/export/export-button';
-import { ActionButton, AppText, Badge, IconButton, StackHeader } from '@/components/ui';
+import {
+  ActionButton,
+  AppText,
+  Badge,
+  CompactText,
+  IconButton,
+  StackHeader,
+} from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOwner } from '@/hooks/use-is-owner';
-import { formatProfileLine } from '@/lib/format/profile';
 import { joinDetails } from '@/lib/format/text';
 import type { Athlete } from '@/lib/records';
 
@@ -29,7 +34,6 @@ export function AthleteHeader({
   onNewSession,
 }: AthleteHeaderProps) {
   const navigation = useNavigation();
-  const formatter = useFormatter();
   const isOwner = useIsOwner(athlete);
   const exportButton = (
     <ExportButton scope={{ kind: 'athlete', athleteId: athlete.id }} subtitle={athlete.name} />
@@ -48,26 +52,28 @@ export function AthleteHeader({
       : [SHARED_LABEL, athlete.sport];
     return (
       <View style={styles.narrowHeader}>
-        <StackHeader
-          title={athlete.name}
-          subtitle={joinUniqueDetails(subtitleParts)}
-          onBack={onBack}
-          actions={
-            <>
-              {exportButton}
-              {isOwner && (
-                <>
-                  <IconButton
-                    icon="person-add-outline"
-                    label="Share with colleague"
-                    onPress={onShare}
-                  />
-                  {editButton}
-                </>
-              )}
-            </>
-          }
-        />
+        <CompactText>
+          <StackHeader
+            title={athlete.name}
+            subtitle={joinUniqueDetails(subtitleParts)}
+            onBack={onBack}
+            actions={
+              <>
+                {exportButton}
+                {isOwner && (
+                  <>
+                    <IconButton
+                      icon="person-add-outline"
+                      label="Share with colleague"
+                      onPress={onShare}
+                    />
+                    {editButton}
+                  </>
+                )}
+              </>
+            }
+          />
+        </CompactText>
       </View>
     );
   }
@@ -89,11 +95,12 @@ export function AthleteHeader({
           ) : (
             <Badge label={SHARED_LABEL} tone="secondary" icon="people" />
           )}
-          {affiliation !== '' && <Badge label={affiliation} />}
         </View>
-        <AppText variant="small" color="textSecondary" numberOfLines={2}>
-          {formatProfileLine(athlete, formatter)}
-        </AppText>
+        {affiliation !== '' && (
+          <AppText variant="small" color="textSecondary" numberOfLines={2}>
+            {affiliation}
+          </AppText>
+        )}
       </View>
       {exportButton}
       {isOwner && (

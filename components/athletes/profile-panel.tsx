@@ -14,20 +14,16 @@ import type { Athlete } from '@/lib/records';
 
 type ProfilePanelProps = { athlete: Athlete; progress: AthleteProgress; isWide: boolean };
 
-/** The profile, the latest results and the notes. When wide, the header shows the profile. */
+/** The profile, the latest results and the notes. */
 export function ProfilePanel({ athlete, progress, isWide }: ProfilePanelProps) {
   const formatter = useFormatter();
 
   return (
     <Panel isPadded={false}>
-      {!isWide && (
-        <>
-          <AppText variant="small" color="textSecondary" align="center" style={styles.profile}>
-            {formatProfileLine(athlete, formatter)}
-          </AppText>
-          <Separator />
-        </>
-      )}
+      <AppText variant="small" color="textSecondary" align="center" style={styles.profile}>
+        {formatProfileLine(athlete, formatter)}
+      </AppText>
+      <Separator />
       <MeasureRow measures={listLatestMeasures(progress, formatter, isWide)} />
       {athlete.notes !== null && (
         <>

@@ -5,12 +5,11 @@ import { ColumnSheet } from '@/components/roster-import/column-sheet';
 import { AppText, Icon, SectionHeader, Touchable } from '@/components/ui';
 import { radius, size, spacing, type ColorName, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { RosterPreview } from '@/hooks/use-roster-preview';
 import { getColumnTitle, type RosterColumn } from '@/lib/csv/roster-columns';
 import { FIELD_LABELS, type ColumnFormat } from '@/lib/csv/roster-fields';
 import { joinDetails } from '@/lib/format/text';
-
-const MIN_TILE_WIDTH = 130;
 
 const SHORT_FORMAT_LABELS: Record<ColumnFormat, string | null> = {
   kg: 'kg',
@@ -30,6 +29,7 @@ type ColumnSectionProps = { preview: RosterPreview };
 
 export function ColumnSection({ preview }: ColumnSectionProps) {
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const { columns } = preview;
   const openColumn = columns.find(({ index }) => index === openIndex);
@@ -44,7 +44,11 @@ export function ColumnSection({ preview }: ColumnSectionProps) {
             key={column.index}
             aria-label={`${getColumnTitle(column)}: ${describeReading(column)}`}
             onPress={() => setOpenIndex(column.index)}
-            style={[styles.tile, column.field === null && styles.ignoredTile]}
+            style={[
+              styles.tile,
+              hasLargeText && styles.fullWidthTile,
+              column.field === null && styles.ignoredTile,
+            ]}
           >
             <View style={styles.texts}>
               <AppText variant="footnote" color="textTertiary" numberOfLines={1}>
@@ -85,7 +89,7 @@ function createStyles({ colors }: Theme) {
     tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     tile: {
       flexGrow: 1,
-      flexBasis: MIN_TILE_WIDTH,
+      flexBasis: '40%',
       minHeight: size.field,
       flexDirection: 'row',
       alignItems: 'center',
@@ -97,6 +101,7 @@ function createStyles({ colors }: Theme) {
       borderColor: colors.separator,
       backgroundColor: colors.panel,
     },
+    fullWidthTile: { flexBasis: '100%' },
     ignoredTile: {
       borderStyle: 'dashed',
       borderColor: colors.outline,

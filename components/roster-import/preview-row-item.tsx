@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.md,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
   },
   content: { flex: 1, flexDirection: 'row', gap: spacing.sm },
   rowNumber: { minWidth: spacing.xl, paddingTop: spacing.xs, fontVariant: ['tabular-nums'] },
