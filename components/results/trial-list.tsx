@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TrialTableHeader } from '@/components/recording/trial-cells';
@@ -6,6 +6,7 @@ import { TrialRow } from '@/components/recording/trial-row';
 import { TrialStatistics } from '@/components/results/trial-statistics';
 import { AppText, PanelRow, SectionHeader, VirtualList } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsFirstRender } from '@/hooks/use-is-first-render';
 import { useCorrectTrial } from '@/hooks/use-session-corrections';
 import type { Trial } from '@/lib/records';
 import { listTrialItems, type TrialListItem } from '@/lib/report/trial-list-items';
@@ -20,7 +21,7 @@ type TrialListProps = {
 export function TrialList({ trials, isCorrectable, header }: TrialListProps) {
   const items = useMemo(() => listTrialItems(trials), [trials]);
   // The header fills the first screenful, so it shows before the rows are rendered.
-  const renderedItems = useDeferredValue(items, header ? [] : items);
+  const renderedItems = useIsFirstRender() && header ? [] : items;
   const correction = useCorrectTrial();
 
   function createHandler(trial: Trial, discarded: boolean) {

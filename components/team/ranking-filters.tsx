@@ -1,6 +1,5 @@
-import { useDeferredValue } from 'react';
-
 import { ChipRow, ChoiceChip, SegmentedControl } from '@/components/ui';
+import { useIsFirstRender } from '@/hooks/use-is-first-render';
 import type { RankingFilter, TeamOption, TeamRanking } from '@/lib/database/teams';
 import { MEASURE_NAMES } from '@/lib/team/ranking';
 
@@ -25,7 +24,7 @@ export function RankingFilters({
   onChange,
 }: RankingFiltersProps) {
   // A club can have a hundred teams. Those beyond the screen's edge render after the ranking.
-  const renderedOptions = useDeferredValue(options, options.slice(0, INITIAL_CHIP_COUNT));
+  const renderedOptions = useIsFirstRender() ? options.slice(0, INITIAL_CHIP_COUNT) : options;
 
   return (
     <>
