@@ -1,7 +1,7 @@
 import { expect, test } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/form-steps';
 import {
   addAthlete,
-  getButton,
   pairMat,
   runSmartSession,
   startSession,

@@ -9,7 +9,7 @@ import { addAthlete, pairMat, runManualSession } from '@/e2e/support/recording-s
 const ATHLETE_NAME = 'Nora Vidal';
 
 function getSessionRows(page: Page) {
-  return page.getByRole('button', { name: /^Manual session,/ });
+  return getButton(page, /^Manual session,/);
 }
 
 /** Starts and ends on the athlete's detail screen. */

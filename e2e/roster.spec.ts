@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { createVerifiedAccount } from '@/dev/backend';
@@ -8,21 +7,15 @@ import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 import { getAthleteRow, getButton } from './support/form-steps';
 import { chooseRosterFile, createCsvFile } from './support/roster-steps';
+import { startTapCounter } from './support/tap-counter';
 
 const MAX_TAP_COUNT = 5;
 /** Selecting the file in the system's picker, which the page does not see. */
 const PICKER_TAP_COUNT = 1;
 
-async function startCountingTaps(page: Page): Promise<() => number> {
-  let tapCount = 0;
-  await page.exposeFunction('countTap', () => tapCount++);
-  await page.evaluate('addEventListener("pointerdown", () => countTap(), true)');
-  return () => tapCount;
-}
-
 async function exportEverything({ page, openTab }: Device, kind: string): Promise<string> {
   await openTab('Settings');
-  await page.getByRole('button', { name: /^Export everything/ }).click();
+  await getButton(page, /^Export everything/).click();
   const download = page.waitForEvent('download');
   await getButton(page, `Export ${kind}`).click();
   return readFile(await (await download).path(), 'utf8');
@@ -31,15 +24,15 @@ async function exportEverything({ page, openTab }: Device, kind: string): Promis
 test('300 athletes import offline in at most 5 taps', async ({ device, account, page }) => {
   await device.signIn(account);
   await device.setOffline(true);
-  const getTapCount = await startCountingTaps(page);
+  const countTaps = await startTapCounter(page);
 
   await getButton(page, 'Import roster').click();
   await chooseRosterFile(page, createCsvFile(buildRosterCsv(300)));
   await getButton(page, 'Import 300 athletes').click();
 
   await expect(page.getByText('0 of 300 tested today')).toBeVisible();
-  expect(getTapCount()).toBeGreaterThan(0);
-  expect(getTapCount() + PICKER_TAP_COUNT).toBeLessThanOrEqual(MAX_TAP_COUNT);
+  expect(await countTaps()).toBeGreaterThan(0);
+  expect((await countTaps()) + PICKER_TAP_COUNT).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });
 
 test('a workbook imports offline', async ({ device, account, page }) => {
@@ -65,13 +58,13 @@ test('an exported roster imports into an empty account unchanged', async ({
 
   await getButton(emptyDevice.page, 'Import roster').click();
   await chooseRosterFile(emptyDevice.page, createCsvFile(exportedRoster));
-  await emptyDevice.page.getByRole('button', { name: /^Import \d+ athletes$/ }).click();
+  await getButton(emptyDevice.page, /^Import \d+ athletes$/).click();
 
   expect(await exportEverything(emptyDevice, 'roster')).toBe(exportedRoster);
 });
 
 test('trials export offline', async ({ seededDevice }) => {
-  await expect(seededDevice.page.getByRole('button', { name: /^Alba Ferrer,.*cm/ })).toBeVisible();
+  await expect(getButton(seededDevice.page, /^Alba Ferrer,.*cm/)).toBeVisible();
   await seededDevice.setOffline(true);
 
   const trials = await exportEverything(seededDevice, 'trials');

@@ -1,12 +1,17 @@
-import type { Page } from '@playwright/test';
-
 import { buildLogin, type Backend, type Login } from '@/dev/backend';
 import { buildAthleteProfile } from '@/dev/testing/builders';
 import { openSyncDevice, type SyncDevice } from '@/dev/testing/sync-device';
 import type { Device } from '@/e2e/support/device';
 import { expect, test } from '@/e2e/support/fixtures';
-import { getButton, waitForRecording } from '@/e2e/support/recording-steps';
-import { completeTurn, jumpAs, startTeamTest, waitForSummary } from '@/e2e/support/team-steps';
+import { getButton } from '@/e2e/support/form-steps';
+import { waitForRecording } from '@/e2e/support/recording-steps';
+import { startTapCounter } from '@/e2e/support/tap-counter';
+import {
+  completeTurn,
+  performJumps,
+  startTeamTest,
+  waitForSummary,
+} from '@/e2e/support/team-steps';
 import { createAthletes } from '@/lib/database/athletes';
 import { sessions, trials } from '@/lib/database/schema/records';
 import { SMART_GESTURES } from '@/lib/gestures';
@@ -35,16 +40,6 @@ async function openTeam(
   await device.openTab('Team');
   await expect(device.page.getByRole('radio', { name: `U19 ${profiles.length}` })).toBeVisible();
   return { secondDevice, athletes };
-}
-
-/** Counts in the page, so that no step of the test can leave out a tap. */
-async function startTapCounter(page: Page): Promise<() => Promise<number>> {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
-    return state;
-  });
-  return () => counter.evaluate(({ tapCount }) => tapCount);
 }
 
 /** Every session on the server, with the heights of its trials, ordered by first height. */
@@ -81,7 +76,7 @@ test('checks the CMJ of 24 athletes offline in at most 30 taps', async ({
   await startTeamTest(page, 'CMJ × 3');
   await mat.stepOn();
   for (const [index, { name }] of athletes.entries()) {
-    await jumpAs(device, name, getHeightsCm(index));
+    await performJumps(device, name, getHeightsCm(index));
     const nextAthlete = athletes[index + 1];
     if (!nextAthlete) break;
 
@@ -128,7 +123,7 @@ test('resumes a Smart team test at the same athlete, step and trial after a relo
   await completeTurn(device, 'Alba', [28, 28, 28]);
   await completeTurn(device, 'Bea', [30, 30, 30]);
   await completeTurn(device, 'Alba', [31, 31, 31]);
-  await jumpAs(device, 'Bea', [34]);
+  await performJumps(device, 'Bea', [34]);
   // A trial that has reached the server is committed on the device.
   await expect
     .poll(() => pullSessions(secondDevice))

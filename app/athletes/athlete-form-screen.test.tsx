@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@/dev/testing/account-steps';
 import { setWritesRefused } from '@/dev/testing/refuse-writes';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { pressButton, fillField, selectOption, pressElement } from '@/dev/testing/screen-steps';
 import { storeAthlete, storeSession } from '@/dev/testing/test-database';
 import { setWindowSize } from '@/dev/testing/window-size';
 import { searchAthletes } from '@/lib/database/athlete-list';
@@ -44,8 +44,8 @@ describe('a new athlete', () => {
     await fillField('Height', '178');
     await pressButton('Birth date, Not set');
     await fillField('Sport', 'Volleyball');
-    fireEvent.press(screen.getByRole('radio', { name: 'Female' }));
-    fireEvent.press(screen.getByRole('radio', { name: 'Left' }));
+    await selectOption('Female');
+    await selectOption('Left');
     await fillField('Team', 'U23');
     await fillField('E-mail', 'nora@example.com');
     await fillField('Notes', 'Outside hitter');
@@ -124,7 +124,7 @@ describe('an existing athlete', () => {
     await openForm({ birthDate: '2003-03-14', sex: 'F', heightCm: 178 });
 
     await pressButton('Clear birth date');
-    fireEvent.press(screen.getByRole('radio', { name: 'Female' }));
+    await selectOption('Female');
     await fillField('Height', '');
 
     expect(await saveAndReadAthletes()).toMatchObject([
@@ -189,7 +189,7 @@ describe('an existing athlete', () => {
     await fillField('Sport', 'Rugby');
     await pressButton('Delete athlete');
 
-    fireEvent.press(screen.getByLabelText('Delete'));
+    await pressElement(screen.getByLabelText('Delete'));
 
     expect(await screen.findByText('Add your first athlete')).toBeOnTheScreen();
   });

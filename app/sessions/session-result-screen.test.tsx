@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
+import { pressButton, fillField, selectOption } from '@/dev/testing/screen-steps';
 import { buildJump, buildSmartJumps, FULL_SESSION_HEIGHTS } from '@/dev/testing/smart-trials';
 import { storeAthlete, storeSession } from '@/dev/testing/test-database';
 import { listConflictDetails } from '@/lib/database/conflicts';
@@ -131,7 +131,7 @@ describe('corrections', () => {
     await openResult();
 
     await pressButton('Move to another athlete');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Alba Ferrer' }));
+    await selectOption('Alba Ferrer');
     await pressButton('Move session');
 
     expect(await screen.findByText(/^Alba Ferrer · /)).toBeVisible();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressDialogButton } from '@/dev/testing/account-steps';
 import { createTestDevice, renderApp, TEST_LOGIN } from '@/dev/testing/render-app';
+import { pressButton, fillField, pressDialogButton } from '@/dev/testing/screen-steps';
 
 async function renderDeleteAccount() {
   const device = await createTestDevice();

@@ -1,23 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressDialogButton, submitSignIn } from '@/dev/testing/account-steps';
-import { buildAthleteProfile } from '@/dev/testing/builders';
-import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/render-app';
-import { createAthlete } from '@/lib/database/athletes';
+import { submitSignIn } from '@/dev/testing/account-steps';
+import { createTestDevice, OTHER_LOGIN, renderTab } from '@/dev/testing/render-app';
+import { pressButton, pressDialogButton, selectOption } from '@/dev/testing/screen-steps';
+import { addAthlete } from '@/dev/testing/sync-steps';
 import { loadSettingsStore } from '@/lib/settings';
-
-const OMAR = { email: 'omar@example.com', password: 'battery-staple', displayName: 'Omar' };
-
-function renderSettings(device: TestDevice) {
-  return renderApp(device, { route: ['Tabs', { screen: 'Settings' }] });
-}
 
 async function createOfflineDeviceWithUnsentAthlete() {
   const device = await createTestDevice();
   device.server.failRequests('offline');
-  await device.database.write((transaction) =>
-    createAthlete(transaction, buildAthleteProfile({ name: 'Nora Vidal' })),
-  );
+  await addAthlete(device, { name: 'Nora Vidal' });
   return device;
 }
 
@@ -34,16 +26,16 @@ it.each([
   ['Read aloud', { isVoiceEnabled: true }],
 ])('stores the preference "%s"', async (name, expected) => {
   const device = await createTestDevice();
-  await renderSettings(device);
+  await renderTab(device, 'Settings');
 
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await selectOption(name);
 
   await screen.findByRole('radio', { name, checked: true });
   expect((await loadSettingsStore(device.services.storage)).getState()).toMatchObject(expected);
 });
 
 it('leads an unverified assessor to the code entry', async () => {
-  await renderSettings(await createTestDevice({ isVerified: false }));
+  await renderTab(await createTestDevice({ isVerified: false }), 'Settings');
 
   await pressButton(/Verify your e-mail/);
 
@@ -53,7 +45,7 @@ it('leads an unverified assessor to the code entry', async () => {
 describe('sign-out', () => {
   it('removes the file when everything is backed up', async () => {
     const device = await createTestDevice();
-    await renderSettings(device);
+    await renderTab(device, 'Settings');
 
     await signOut();
 
@@ -63,7 +55,7 @@ describe('sign-out', () => {
   it('removes exported files even when the account’s file is kept', async () => {
     const device = await createOfflineDeviceWithUnsentAthlete();
     await device.services.pdfRenderer.renderPdf('<p>Nora Vidal</p>', 'report.pdf');
-    await renderSettings(device);
+    await renderTab(device, 'Settings');
 
     await signOut();
 
@@ -71,7 +63,7 @@ describe('sign-out', () => {
   });
 
   it('warns about unsent changes', async () => {
-    await renderSettings(await createOfflineDeviceWithUnsentAthlete());
+    await renderTab(await createOfflineDeviceWithUnsentAthlete(), 'Settings');
 
     await pressButton('Sign out');
 
@@ -80,7 +72,7 @@ describe('sign-out', () => {
 
   it('uploads unsent changes when the same assessor returns', async () => {
     const device = await createOfflineDeviceWithUnsentAthlete();
-    await renderSettings(device);
+    await renderTab(device, 'Settings');
     await signOut();
     device.server.clearFault();
 
@@ -92,13 +84,13 @@ describe('sign-out', () => {
   it('neither shows nor uploads unsent changes under the next account', async () => {
     const device = await createOfflineDeviceWithUnsentAthlete();
     const { server } = device;
-    server.accounts.signUp(OMAR);
-    await renderSettings(device);
+    server.accounts.signUp(OTHER_LOGIN);
+    await renderTab(device, 'Settings');
     await signOut();
     server.clearFault();
     server.requestLog.length = 0;
 
-    await submitSignIn(OMAR);
+    await submitSignIn(OTHER_LOGIN);
 
     expect(await screen.findByText('Add your first athlete')).toBeOnTheScreen();
     await waitFor(() => expect(server.requestLog).toContain('GET /sync'));

@@ -20,7 +20,7 @@ import { formatRankingSummary } from '@/lib/team/ranking';
 
 export function TeamScreen({ navigation }: TabScreenProps<'Team'>) {
   const { overview, isError, reload, changeFilter } = useTeamRanking();
-  const { data: latestTest } = useDatabaseQuery(['latestTeamTest'], getLatestTeamTest);
+  const { data: latestTest } = useDatabaseQuery(['latest-team-test'], getLatestTeamTest);
   const refresh = useSyncRefresh();
   const formatter = useFormatter();
   const { colors } = useTheme();

@@ -1,6 +1,6 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
-import { Keyboard, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { AthleteRow } from '@/components/athletes/athlete-row';
 import { EmptyRoster } from '@/components/athletes/empty-roster';
@@ -20,12 +20,12 @@ import {
 import { spacing } from '@/constants/theme';
 import { useSetting } from '@/context/settings-context';
 import { useTheme } from '@/context/theme-context';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useSyncRefresh } from '@/hooks/use-sync-refresh';
 import { useAthleteSummaries } from '@/hooks/use-athlete-list';
 import type { AthleteFilter, AthleteSummary } from '@/lib/database/athlete-list';
 
 const NO_FILTER: AthleteFilter = { searchText: '', ownership: 'all' };
-const MIN_SPARKLINE_WINDOW_WIDTH = 360;
 
 type AthleteListProps = {
   isRosterEmpty: boolean;
@@ -41,8 +41,7 @@ export function AthleteList({ isRosterEmpty, selectedAthleteId, onOpenAthlete }:
   const heightUnit = useSetting('heightUnit');
   const { colors } = useTheme();
   const paddingBottom = useBottomInset() + spacing.lg;
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_SPARKLINE_WINDOW_WIDTH;
+  const isCompact = useIsCompact();
   const athletes = isError ? [] : (rows ?? []);
 
   // Stable, so that a keystroke renders no row until its results arrive.

@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -12,7 +12,7 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // The automatic cleanup yields to timers before it unmounts, which lets them render outside `act`.
 // Importing from `pure` registers this hook first.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

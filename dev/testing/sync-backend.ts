@@ -26,3 +26,9 @@ export async function openSyncedPair(backend: Backend) {
 export async function syncInOrder(...devices: SyncDevice[]): Promise<void> {
   for (const device of devices) await device.sync();
 }
+
+/** Makes the next sync of every other device pull after its push. */
+export async function pushUnrelatedChange(device: SyncDevice) {
+  await addAthlete(device);
+  await device.sync();
+}

@@ -23,6 +23,20 @@ type Device = { database: Database };
 
 export type DeviceRecords = { [Type in RecordType]: StoredRecord<Type>[] };
 
+export const NO_RECORDS: DeviceRecords = {
+  athlete: [],
+  session: [],
+  trial: [],
+  report: [],
+  share: [],
+};
+
+export const NOTHING_PENDING: BackupSummary = {
+  waitingCount: 0,
+  rejectedCount: 0,
+  conflictCount: 0,
+};
+
 export function addAthlete(
   { database }: Device,
   profile?: Partial<AthleteProfile>,

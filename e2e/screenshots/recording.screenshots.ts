@@ -1,4 +1,5 @@
-import { getButton, startSession, waitForRecording } from '@/e2e/support/recording-steps';
+import { getButton } from '@/e2e/support/form-steps';
+import { startSession, waitForRecording } from '@/e2e/support/recording-steps';
 
 import { expect, test } from './fixtures';
 

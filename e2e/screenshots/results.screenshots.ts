@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildSession, buildTrial } from '@/dev/testing/builders';
 import { buildJump, buildSmartJumps } from '@/dev/testing/smart-trials';
+import { getButton } from '@/e2e/support/form-steps';
 import { calculateQ } from '@/lib/metrics/measures';
 import type { Session, Trial } from '@/lib/records';
 
@@ -42,17 +43,13 @@ async function scrollDown(page: Page, distance: number): Promise<void> {
   await page.mouse.wheel(0, distance);
 }
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 test('Smart result and report', async ({ seededDevice: { page }, captureScreen }) => {
   await openLatestSession(page, 'Nora Vidal');
   await captureScreen('result-smart');
   await scrollDown(page, 600);
   await captureScreen('result-smart-trials');
 
-  await pressButton(page, 'Open report');
+  await getButton(page, 'Open report').click();
   await captureScreen('report');
   await scrollDown(page, 2000);
   await captureScreen('report-progress');
@@ -61,26 +58,26 @@ test('Smart result and report', async ({ seededDevice: { page }, captureScreen }
 test('corrections', async ({ seededDevice: { page }, captureScreen }) => {
   await openLatestSession(page, 'Nora Vidal');
 
-  await pressButton(page, 'Edit notes');
+  await getButton(page, 'Edit notes').click();
   await captureScreen('result-notes');
-  await pressButton(page, 'Close');
+  await getButton(page, 'Close').click();
 
-  await pressButton(page, 'Correct body mass');
+  await getButton(page, 'Correct body mass').click();
   await page.getByRole('textbox', { name: 'Body mass' }).fill('10');
-  await pressButton(page, 'Save body mass');
+  await getButton(page, 'Save body mass').click();
   await captureScreen('result-body-mass');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Discard');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
 
-  await pressButton(page, 'Delete');
+  await getButton(page, 'Delete').click();
   await captureScreen('result-delete');
-  await pressButton(page, 'Cancel');
+  await getButton(page, 'Cancel').click();
 
-  await pressButton(page, 'Move to another athlete');
+  await getButton(page, 'Move to another athlete').click();
   await captureScreen('result-move');
   await page.getByRole('radio', { name: 'Alba Ferrer' }).click();
   await captureScreen('result-move-confirm');
-  await pressButton(page, 'Move session');
+  await getButton(page, 'Move session').click();
   await captureScreen('result-moved');
 });
 
@@ -126,7 +123,7 @@ test('skipped step and marked trials', async ({ showSession, page, captureScreen
   await scrollDown(page, 600);
   await captureScreen('result-marked-trials');
 
-  await pressButton(page, 'Open report');
+  await getButton(page, 'Open report').click();
   await captureScreen('report-skipped');
 });
 

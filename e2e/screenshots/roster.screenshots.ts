@@ -35,7 +35,7 @@ test('importing', async ({ page, captureScreen }) => {
   await chooseRosterFile(page, getSampleRosterPath('ambiguous-dates.csv'));
   await captureScreen('import-question');
 
-  await page.getByRole('button', { name: /^mass: / }).click();
+  await getButton(page, /^mass: /).click();
   await captureScreen('import-column');
 
   await getButton(page, 'Done').click();
@@ -57,7 +57,7 @@ test('importing', async ({ page, captureScreen }) => {
   await page.mouse.wheel(0, 450);
   await captureScreen('import-rows');
 
-  await page.getByRole('button', { name: /^Import \d+ athletes$/ }).click();
+  await getButton(page, /^Import \d+ athletes$/).click();
   await captureScreen('import-leave-out');
 });
 
@@ -70,7 +70,7 @@ test('a long import', async ({ page, captureScreen }) => {
 
 test('exporting', async ({ device, page, captureScreen }) => {
   await device.openTab('Settings');
-  await page.getByRole('button', { name: /^Export everything/ }).click();
+  await getButton(page, /^Export everything/).click();
   await captureScreen('export');
 });
 

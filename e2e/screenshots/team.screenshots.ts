@@ -1,5 +1,11 @@
-import { addAthlete, getButton, waitForRecording } from '@/e2e/support/recording-steps';
-import { completeTurn, jumpAs, startTeamTest, waitForSummary } from '@/e2e/support/team-steps';
+import { getButton } from '@/e2e/support/form-steps';
+import { addAthlete, waitForRecording } from '@/e2e/support/recording-steps';
+import {
+  completeTurn,
+  performJumps,
+  startTeamTest,
+  waitForSummary,
+} from '@/e2e/support/team-steps';
 
 import { expect, test } from './fixtures';
 
@@ -49,15 +55,15 @@ test.describe('with a squad', () => {
     await captureScreen('team-test-start');
 
     await completeTurn(device, 'Alba Ferrer', [31.2, 31.9, 31.4]);
-    await jumpAs(device, 'Maren Holt', []);
+    await performJumps(device, 'Maren Holt', []);
     await getButton(page, 'Absent').click();
-    await jumpAs(device, 'Nora Vidal', [33.2, 35.9]);
+    await performJumps(device, 'Nora Vidal', [33.2, 35.9]);
     await captureScreen('team-test');
     await getButton(page, 'Next athlete').click();
-    await jumpAs(device, 'Priya Nair', []);
+    await performJumps(device, 'Priya Nair', []);
     await mat.jump({ flightMs: 700 });
     await captureScreen('team-test-changeover');
-    await jumpAs(device, 'Priya Nair', [29.8]);
+    await performJumps(device, 'Priya Nair', [29.8]);
     await getButton(page, /^Call Maren Holt/).scrollIntoViewIfNeeded();
     await captureScreen('team-test-queue');
 
@@ -74,10 +80,10 @@ test.describe('with a squad', () => {
     await startTeamTest(page, 'Smart');
     await captureScreen('team-test-smart-start');
     await completeTurn(device, 'Alba Ferrer', [31.2, 31.9, 31.4]);
-    await jumpAs(device, 'Maren Holt', [34.1]);
+    await performJumps(device, 'Maren Holt', [34.1]);
     await getButton(page, /^Countermovement jump,/).click();
     await completeTurn(device, 'Alba Ferrer', [35.2, 35.9, 35.4]);
-    await jumpAs(device, 'Maren Holt', [38.1, 38.4]);
+    await performJumps(device, 'Maren Holt', [38.1, 38.4]);
     await captureScreen('team-test-smart');
     await mat.setInRange(false);
     await captureScreen('team-test-lost');

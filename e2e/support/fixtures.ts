@@ -72,7 +72,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     });
 
     for (const cleanup of cleanups) await cleanup();
-    // The test may have stopped either one.
+    // The test may have stopped the API or SMTP.
     await Promise.all([backend.startApi(), backend.startSmtp()]);
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
   },

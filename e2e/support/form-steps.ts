@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-export function getButton(scope: Page | Locator, name: string): Locator {
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
 

@@ -1,13 +1,10 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { HeightsByStep } from '@/dev/testing/smart-trials';
 import { SMART_GESTURES, TRIALS_PER_STEP } from '@/lib/gestures';
 
 import type { Device } from './device';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './form-steps';
 
 /** From the Athletes tab to the new athlete's detail screen. */
 export async function addAthlete(page: Page, name: string, massKg = 70): Promise<void> {

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Device } from './device';
-import { getButton, waitForRecording } from './recording-steps';
+import { getButton } from './form-steps';
+import { waitForRecording } from './recording-steps';
 
 /** From the Team tab, with the mat connected, to the first athlete's turn. */
 export async function startTeamTest(page: Page, protocolName: string): Promise<void> {
@@ -12,7 +13,7 @@ export async function startTeamTest(page: Page, protocolName: string): Promise<v
 }
 
 /** Waits until the screen names the athlete, who then steps on the mat and jumps. */
-export async function jumpAs(
+export async function performJumps(
   { page, mat }: Device,
   athleteName: string,
   heightsCm: number[],
@@ -27,7 +28,7 @@ export async function completeTurn(
   athleteName: string,
   heightsCm: number[],
 ): Promise<void> {
-  await jumpAs(device, athleteName, heightsCm);
+  await performJumps(device, athleteName, heightsCm);
   await device.mat.stepOff();
   await getButton(device.page, /^(Next athlete|Next step|Finish test)$/).click();
 }

@@ -19,7 +19,8 @@ import { formatCalendarDate } from '@/lib/format/calendar-date';
 import type { DecimalSeparator } from '@/lib/format/decimal-separator';
 import { sanitizeFileName } from '@/lib/format/file-name';
 
-const RECORDS_PER_PAGE = 100;
+// A larger page of sessions blocks the JavaScript thread noticeably on a slow phone.
+const RECORDS_PER_PAGE = 40;
 
 const COLUMNS = { trials: TRIAL_COLUMNS, sessions: SESSION_COLUMNS, roster: ROSTER_COLUMNS };
 

@@ -10,6 +10,7 @@ import {
   addAthlete,
   addSession,
   editAthlete,
+  NOTHING_PENDING,
   readAthlete,
   readConflicts,
   readRecords,
@@ -56,11 +57,7 @@ it('uploads what a restored backup lacks', async () => {
   await newDevice.sync();
   expect((await readRecords(newDevice)).trial).toHaveLength(9);
   expect(await readAthlete(newDevice, athlete)).toMatchObject({ notes: 'After the backup' });
-  expect(await readSummary(tablet)).toEqual({
-    waitingCount: 0,
-    rejectedCount: 0,
-    conflictCount: 0,
-  });
+  expect(await readSummary(tablet)).toEqual(NOTHING_PENDING);
 });
 
 it('sends an athlete that the backup lacks before a session that was already queued', async () => {
