@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, size, spacing, type ColorName, type Theme } from '@/constants/theme';
 import { useStyles, useTheme } from '@/context/theme-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 type ButtonVariant = 'filled' | 'outlined' | 'text' | 'destructive';
 
@@ -47,6 +48,9 @@ export function ActionButton({
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const isInRow = useContext(IsInButtonRowContext);
+  const hasLargeText = useHasLargeText();
+  // Without their icons, large labels still fit side by side.
+  const showsIcon = !isBusy && !(isInRow && hasLargeText);
   const color = LABEL_COLORS[variant];
 
   return (
@@ -64,7 +68,7 @@ export function ActionButton({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
+      {showsIcon && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
       <AppText
         variant={isCompact ? 'smallBold' : 'paragraphBold'}
         color={color}
