@@ -10,7 +10,7 @@ const FIELDS_BY_HEADER = indexSynonyms<RosterField>({
   name: 'name names fullname athlete athletes athletename player playername person nombre nombres nombrecompleto nombreapellido nombreapellidos atleta deportista jugador jugadora nombreatleta nombredeportista nombrejugador nombrejugadora',
   firstName: 'firstname first givenname forename middlename nombrepila primernombre segundonombre',
   lastName:
-    'lastname last surname familyname apellido apellidos primerapellido segundoapellido apellidopaterno apellidomaterno',
+    'lastname last surname familyname apellido apellidos primerapellido segundoapellido erapellido doapellido oapellido apellidopaterno apellidomaterno',
   reversedName:
     'lastfirst namelastfirst lastfirstname lastnamefirstname surnamename surnamefirstname apellidonombre apellidosnombre',
   massKg: 'mass bodymass weight bodyweight wt bw peso pesocorporal masa masacorporal',
@@ -27,6 +27,7 @@ const FIELDS_BY_HEADER = indexSynonyms<RosterField>({
 });
 
 const FILLER_PATTERN = /^(of|de|del|en|y|dd|mm|yy|yyyy|aa|aaaa|ft)$/;
+const NUMBER_PATTERN = /^\d[\d.,/-]*$/;
 const BRACKETS_PATTERN = /[([].*?[)\]]/g;
 
 export function recognizeHeader(header: string): RosterField | null {
@@ -46,6 +47,13 @@ export function findHeaderRow(rows: string[][]): { index: number; fieldCount: nu
     }
   }
   return headerRow;
+}
+
+/** True for a row that names a name column and a mass column, which no title or athlete does. */
+export function isCompleteHeader(cells: string[]): boolean {
+  if (cells.some((cell) => NUMBER_PATTERN.test(cell))) return false;
+  const fields = cells.map(recognizeHeader);
+  return fields.includes('massKg') && NAME_FIELDS.some((field) => fields.includes(field));
 }
 
 function findField(text: string): RosterField | null {

@@ -153,6 +153,8 @@ describe('a refused roster', () => {
     ['', 'no athletes'],
     ['Name,Mass', 'no athletes'],
     ['Name,Mass\nJo,81\n"Tess,68\nIdris,80', 'Row 3 has a stray quotation mark'],
+    ['Name,Mass\nJo,81\nName,Height,Mass\nTess,178,68', 'Rows 1 and 3 have different headings'],
+    ['Name,Mass (kg)\nJo,81\nName,Mass (lb)\nTess,150', 'Rows 1 and 3 have different headings'],
     ['PNG\u0000\u0000\u0001', 'isn’t a spreadsheet'],
   ])('%j gets the message "%s"', (text, message) => {
     expect(() => readRosterText(text)).toThrow(message);

@@ -51,5 +51,13 @@ function rankTables(tables: RosterTable[]): RosterTables {
       `This roster has ${bestTable.rows.length.toLocaleString('en')} rows, and the limit is ${ROSTER_LIMIT_LABELS.rows}. Split it into smaller files.`,
     );
   }
-  return [bestTable, ...otherTables.filter(({ rows }) => rows.length <= MAX_ROSTER_ROWS)];
+  if (bestTable.conflictingRowNumbers) {
+    throw new RosterFileError(
+      `Rows ${bestTable.conflictingRowNumbers.join(' and ')} have different headings. Keep one row of headings, or import each table by itself.`,
+    );
+  }
+  const usableTables = otherTables.filter(
+    (table) => table.rows.length <= MAX_ROSTER_ROWS && !table.conflictingRowNumbers,
+  );
+  return [bestTable, ...usableTables];
 }

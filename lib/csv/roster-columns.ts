@@ -23,12 +23,9 @@ export type RosterColumn = {
   question?: FormatQuestion;
 };
 
-/** Beside a surname column, these headers mean the first name. */
-const PLAIN_NAME_PATTERN = /^(names?|nombres?)\W*$/;
-
 /** Omits the columns that have neither a header nor a value. */
 export function detectColumns(table: RosterTable): RosterColumn[] {
-  const fields = recognizeFields(table.headers);
+  const fields = recognizeFields(table);
   return fields
     .map((field, index) => buildColumn(table, index, field))
     .filter(({ header, example }) => header !== '' || example !== '');
@@ -66,17 +63,37 @@ export function getColumnTitle({ header, index }: RosterColumn): string {
   return header || `Column ${index + 1}`;
 }
 
-function recognizeFields(headers: string[]): (RosterField | null)[] {
-  const fields = headers.map(recognizeHeader);
-  const lacksFirstName = fields.includes('lastName') && !fields.includes('firstName');
+function recognizeFields(table: RosterTable): (RosterField | null)[] {
+  const headers = table.headers.map(foldText);
+  const headerFields = table.headers.map(recognizeHeader);
+  const fields = headerFields.map((field, index) =>
+    field === 'name' && holdsFirstNames(table, headerFields, index) ? 'firstName' : field,
+  );
+
+  // Registration forms repeat the name headers for a parent.
+  const isRepeated = (index: number) => headers.indexOf(headers[index] ?? '') < index;
+  const hasSecondPerson = fields.some((field, index) => field === 'firstName' && isRepeated(index));
   return fields.map((field, index) => {
-    if (lacksFirstName && PLAIN_NAME_PATTERN.test(foldText(headers[index] ?? ''))) {
-      return 'firstName';
-    }
+    if (hasSecondPerson && isRepeated(index)) return null;
     const isAllowed =
       field && (fields.indexOf(field) === index || REPEATABLE_FIELDS.includes(field));
     return isAllowed ? field : null;
   });
+}
+
+/** Beside a surname column, a name column holds first names unless most include the surname. */
+function holdsFirstNames(
+  { rows }: RosterTable,
+  fields: (RosterField | null)[],
+  nameIndex: number,
+): boolean {
+  const surnameIndex = fields.indexOf('lastName');
+  if (surnameIndex === -1 || fields.includes('firstName')) return false;
+  const fullNameRows = rows.filter(({ cells }) => {
+    const surname = foldText(cells[surnameIndex] ?? '');
+    return surname !== '' && foldText(cells[nameIndex] ?? '').includes(surname);
+  });
+  return fullNameRows.length <= rows.length / 2;
 }
 
 function buildColumn(table: RosterTable, index: number, field: RosterField | null): RosterColumn {

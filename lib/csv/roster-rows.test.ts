@@ -93,6 +93,10 @@ it.each([
   ['Name (Last, First);Weight\nOkoro, Tess;68', 'Tess Okoro'],
   ['Apellido 1;Apellido 2;Nombre;Peso\nNúñez;Peña;Inés;68', 'Inés Núñez Peña'],
   ['Full name;Surname;Weight\nTess Okoro;Okoro;68', 'Tess Okoro'],
+  ['Nombre;1er Apellido;2º Apellido;Peso\nInés;Núñez;Peña;68', 'Inés Núñez Peña'],
+  ['Nombre;Apellido;Apellido;Peso\nInés;Núñez;Peña;68', 'Inés Núñez Peña'],
+  ['Player name;Surname;Weight\nTess;Okoro;68', 'Tess Okoro'],
+  ['First name;Last name;Weight;First name;Last name\nTess;Okoro;48;Mary;Ade', 'Tess Okoro'],
 ])('builds the name of %j', async (text, expectedName) => {
   const { athletes } = await readText(text);
 

@@ -1,5 +1,5 @@
 import { foldText } from '@/lib/csv/cell-text';
-import { findHeaderRow } from '@/lib/csv/headers';
+import { findHeaderRow, isCompleteHeader } from '@/lib/csv/headers';
 import { findUnit } from '@/lib/csv/measures';
 
 export type TableRow = {
@@ -15,6 +15,8 @@ export type RosterTable = {
   headers: string[];
   recognizedFieldCount: number;
   rows: TableRow[];
+  /** The numbers of two header rows that differ, so that no one reading fits every athlete. */
+  conflictingRowNumbers: [number, number] | null;
 };
 
 const BLANK_CELL_PATTERN = /^[\s`_=*-]*$/;
@@ -30,7 +32,13 @@ export function buildRosterTable(sheetName: string | null, grid: string[][]): Ro
   if (!headerRow) {
     const columnCount = allRows.reduce((count, row) => Math.max(count, row.cells.length), 0);
     const headers = Array<string>(columnCount).fill('');
-    return { sheetName, headers, recognizedFieldCount: 0, rows: allRows };
+    return {
+      sheetName,
+      headers,
+      recognizedFieldCount: 0,
+      rows: allRows,
+      conflictingRowNumbers: null,
+    };
   }
 
   const headers = allRows[headerRow.index]?.cells ?? [];
@@ -43,7 +51,16 @@ export function buildRosterTable(sheetName: string | null, grid: string[][]): Ro
     rows: bodyRows
       .slice(units.length > 0 ? 1 : 0)
       .filter((row) => !isSummaryRow(row) && row.cells.join() !== headers.join()),
+    conflictingRowNumbers: findConflictingHeaders(allRows),
   };
+}
+
+function findConflictingHeaders(rows: TableRow[]): RosterTable['conflictingRowNumbers'] {
+  const foldHeader = ({ cells }: TableRow) => foldText(cells.join('\n'));
+  const [first, ...others] = rows.filter(({ cells }) => isCompleteHeader(cells));
+  if (!first) return null;
+  const other = others.find((row) => foldHeader(row) !== foldHeader(first));
+  return other ? [first.rowNumber, other.rowNumber] : null;
 }
 
 function isUnitRow({ cells }: TableRow): boolean {
