@@ -9,6 +9,8 @@ import {
   updateSessionNotes,
 } from '@/lib/database/session-corrections';
 import { getSessionDetail } from '@/lib/database/sessions';
+import { startTeamTest } from '@/lib/database/team-tests';
+import { openTurn } from '@/lib/database/team-turns';
 import { calculateEnergyJ } from '@/lib/metrics/measures';
 import type { Trial } from '@/lib/records';
 
@@ -58,6 +60,25 @@ it('stores a report that reflects the corrections of both devices', async () => 
 
 it('adds the trials that the finishing device lacked to the report', async () => {
   const { phone, tablet, session } = await openPairWithRecording();
+  await addTrials(phone, session, buildSmartJumps({ SJ: [30] }));
+  await syncInOrder(phone, tablet);
+  await addTrials(phone, session, buildSmartJumps({ CMJ: [33] }));
+  await tablet.database.write((transaction) => endSession(transaction, session.id, 'completed'));
+
+  await syncInOrder(tablet, phone, tablet);
+
+  expect(await readElasticityPct(tablet)).toBeCloseTo(10);
+});
+
+it('adds the trials that the finishing device lacked to the report of a team test', async () => {
+  const { phone, tablet, athlete } = await openSyncedPair(getBackend());
+  const participants = [{ athleteId: athlete.id, massKg: 70 }];
+  const turn = await phone.database.write(async (transaction) => {
+    const test = await startTeamTest(transaction, { team: null, protocol: 'smart', participants });
+    return openTurn(transaction, test.id);
+  });
+  const sessionId = turn!.target.session.id;
+  const { session } = (await phone.database.read((reader) => getSessionDetail(reader, sessionId)))!;
   await addTrials(phone, session, buildSmartJumps({ SJ: [30] }));
   await syncInOrder(phone, tablet);
   await addTrials(phone, session, buildSmartJumps({ CMJ: [33] }));

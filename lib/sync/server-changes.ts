@@ -5,6 +5,7 @@ import { inIds } from '@/lib/database/in-ids';
 import { regenerateReport } from '@/lib/database/reports';
 import { recordings } from '@/lib/database/schema/recordings';
 import { trials } from '@/lib/database/schema/records';
+import { listSessionIds, listUnfinishedTeamTests } from '@/lib/database/team-tests';
 import { clearRejections } from '@/lib/database/upload-queue';
 import { upsertRows } from '@/lib/database/upsert-rows';
 import type { RecordType, StoredRecord } from '@/lib/records';
@@ -44,13 +45,18 @@ export async function storeServerChanges(
 }
 
 /** The sessions in `changes` that this device started and has not ended itself. */
-async function listRecordedSessionIds({ db }: Reader, changes: ServerChange[]): Promise<string[]> {
+async function listRecordedSessionIds(reader: Reader, changes: ServerChange[]): Promise<string[]> {
   const sessionIds = changes
     .filter(({ type }) => type === 'session')
     .map(({ record }) => record.id);
   if (sessionIds.length === 0) return [];
-  const rows = await db.select().from(recordings).where(inIds(recordings.sessionId, sessionIds));
-  return rows.map(({ sessionId }) => sessionId);
+  const recordingRows = await reader.db.select().from(recordings);
+  const teamTests = await listUnfinishedTeamTests(reader);
+  const recordedIds = new Set([
+    ...recordingRows.map(({ sessionId }) => sessionId),
+    ...teamTests.flatMap(({ test }) => listSessionIds(test)),
+  ]);
+  return sessionIds.filter((sessionId) => recordedIds.has(sessionId));
 }
 
 /** The sessions in which `changes` discards or restores a stored trial. */
