@@ -5,7 +5,7 @@ import { storeTeamTest } from '@/dev/testing/team-database';
 import { openTestDatabase } from '@/dev/testing/test-database';
 import { listUnsentWork } from '@/lib/auth/unsent-work';
 import { deleteAthlete } from '@/lib/database/athletes';
-import { insertTrials, listUnfinishedSessions } from '@/lib/database/recordings';
+import { endSession, insertTrials, listUnfinishedSessions } from '@/lib/database/recordings';
 import { sessions } from '@/lib/database/schema/records';
 import { deleteSession } from '@/lib/database/sessions';
 import { endTeamTest, getLatestTeamTest } from '@/lib/database/team-tests';
@@ -85,6 +85,17 @@ it('reports a turn as stale once its athlete is deleted', async () => {
   const { database, turn } = await openFirstTurn();
 
   await database.write((transaction) => deleteAthlete(transaction, turn.target.session.athleteId));
+
+  expect(await database.read((reader) => isTurnStale(reader, turn))).toBe(true);
+});
+
+it('reports a turn as stale once its session is finished elsewhere', async () => {
+  const { database, turn, storeTrial } = await openFirstTurn();
+  await storeTrial(turn);
+
+  await database.write((transaction) =>
+    endSession(transaction, turn.target.session.id, 'completed'),
+  );
 
   expect(await database.read((reader) => isTurnStale(reader, turn))).toBe(true);
 });
