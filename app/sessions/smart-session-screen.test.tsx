@@ -1,9 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/account-steps';
+import { installFakeTimers } from '@/dev/testing/clock';
 import { openSession, renderSession, sendJumps } from '@/dev/testing/recording';
+import { pressButton } from '@/dev/testing/screen-steps';
 
 const THREE_JUMPS = [{ heightCm: 30 }, { heightCm: 31 }, { heightCm: 32 }];
+
+afterEach(() => jest.useRealTimers());
 
 it('starts with the instructions of the squat jump', async () => {
   await openSession('smart');
@@ -32,10 +35,11 @@ it('moves on with Next step', async () => {
 it('does not skip the next step on a double tap of Next step', async () => {
   const device = await openSession('smart');
   await sendJumps(device, ...THREE_JUMPS);
+  installFakeTimers();
 
   await pressButton('Next step');
 
-  expect(await screen.findByRole('button', { name: 'Skip step' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Skip step' })).toBeDisabled();
 });
 
 it('opens the slot of the last trial again with Redo', async () => {

@@ -42,7 +42,7 @@ it('reports a wrong password', async () => {
   expect(await screen.findByText('Wrong password. Nothing was deleted.')).toBeOnTheScreen();
 });
 
-it('keeps the file when a captive portal answers', async () => {
+it('keeps the file when a captive portal responds', async () => {
   const { server, services } = await renderDeleteAccount();
   server.failRequests('captivePortal');
 

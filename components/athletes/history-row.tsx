@@ -8,11 +8,12 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { SessionSummary } from '@/lib/database/session-history';
 import { formatDateTime, formatShortDate } from '@/lib/format/dates';
-import { capitalize, formatCount } from '@/lib/format/text';
+import { SESSION_STATUS_LABELS } from '@/lib/format/session-status';
+import { capitalize, formatCount, joinDetails } from '@/lib/format/text';
 
 const STATUS_BADGES = {
-  in_progress: { label: 'In progress', tone: 'caution' },
-  abandoned: { label: 'Abandoned', tone: 'neutral' },
+  in_progress: { label: SESSION_STATUS_LABELS.in_progress, tone: 'caution' },
+  abandoned: { label: SESSION_STATUS_LABELS.abandoned, tone: 'neutral' },
   completed: null,
 } as const;
 
@@ -95,7 +96,7 @@ export const HistoryRow = memo(function HistoryRow({
 
 function describeTrials({ protocol, gestureNames, trialCount }: SessionSummary): string {
   if (protocol === 'smart') return formatCount(trialCount, 'trial');
-  return [gestureNames.join(', '), formatCount(trialCount, 'jump')].filter(Boolean).join(' · ');
+  return joinDetails([gestureNames.join(', '), formatCount(trialCount, 'jump')]);
 }
 
 const styles = StyleSheet.create({

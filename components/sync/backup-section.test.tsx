@@ -8,7 +8,7 @@ import { addAthlete, addSession } from '@/dev/testing/sync-steps';
 
 startTestsAtNoon();
 
-/** Shows Settings with five changes that could not be uploaded, then lets the server answer. */
+/** Shows Settings with five changes that could not be uploaded, then clears the fault. */
 async function renderAfterOutage() {
   const device = await createTestDevice();
   await addSession(device, await addAthlete(device));

@@ -9,7 +9,7 @@ type TurnButtonsProps = {
   onChange: (change: TurnChange) => void;
 };
 
-/** The ways past an athlete who is not jumping. */
+/** The actions that end a turn without a jump. */
 export function TurnButtons({ test, hasResult, onChange }: TurnButtonsProps) {
   const isNewTurn = useHasJustChanged(test.queue[0]);
   const buttonProps = { isCompact: true, variant: 'outlined' } as const;

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/app-text';
 import { CompactText } from '@/components/ui/compact-text';
 import { DiscardLayer } from '@/components/ui/confirm-dialog';
+import { HeaderTitles } from '@/components/ui/header-titles';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
 import { radius, size, spacing, type Theme } from '@/constants/theme';
@@ -71,14 +71,7 @@ export function BottomSheet({
         <View style={styles.header}>
           <View style={styles.titles}>
             <CompactText>
-              <AppText variant="heading2" role="heading" numberOfLines={2}>
-                {title}
-              </AppText>
-              {subtitle !== undefined && (
-                <AppText variant="small" color="textSecondary" numberOfLines={2}>
-                  {subtitle}
-                </AppText>
-              )}
+              <HeaderTitles title={title} subtitle={subtitle} />
             </CompactText>
           </View>
           <IconButton icon="close" label="Close" onPress={requestClose} />

@@ -6,7 +6,7 @@ export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 /**
  * Limits the growth of the text inside it, as the system does in its own bars. For pinned parts,
- * which would crowd out the content, and for cells of a fixed width.
+ * which would leave no room for the content, and for cells of a fixed width.
  */
 export function CompactText({ children }: { children: ReactNode }) {
   return <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>;

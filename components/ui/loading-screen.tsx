@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 
-import { ErrorView } from './error-view';
-import { LoadingRows } from './loading-rows';
-import { ScreenLayout } from './screen-layout';
-import { StackHeader } from './stack-header';
+import { ErrorView } from '@/components/ui/error-view';
+import { LoadingRows } from '@/components/ui/loading-rows';
+import { ScreenLayout } from '@/components/ui/screen-layout';
+import { StackHeader } from '@/components/ui/stack-header';
 
 type LoadingScreenProps = ComponentProps<typeof LoadingRows> & {
   title: string;

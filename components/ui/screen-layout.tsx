@@ -1,10 +1,6 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { Canvas } from '@/components/ui/canvas';
 import { CompactText } from '@/components/ui/compact-text';
@@ -31,7 +27,6 @@ type ScreenLayoutProps = {
   /** The space between a focused field and the keyboard or the action bar. */
   focusedFieldMargin?: number;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 };
 
 export function ScreenLayout({
@@ -43,7 +38,6 @@ export function ScreenLayout({
   refresh,
   focusedFieldMargin = FOCUSED_FIELD_MARGIN,
   contentStyle,
-  scrollRef,
 }: ScreenLayoutProps) {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
@@ -63,7 +57,6 @@ export function ScreenLayout({
       )}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          ref={scrollRef}
           bottomOffset={actionBarHeight + focusedFieldMargin}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}

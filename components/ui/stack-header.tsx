@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { HeaderTitles } from '@/components/ui/header-titles';
 import { IconButton } from '@/components/ui/icon-button';
 import { spacing } from '@/constants/theme';
 
@@ -30,14 +30,7 @@ export function StackHeader({
         style={styles.back}
       />
       <View style={styles.titles}>
-        <AppText variant="heading2" role="heading" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="small" color="textSecondary" numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        )}
+        <HeaderTitles title={title} subtitle={subtitle} />
       </View>
       {actions}
     </View>

@@ -38,7 +38,7 @@ const pdfRenderer: PdfRenderer = {
       headers: { 'Content-Type': 'text/html' },
       body: html,
     });
-    if (!response.ok) throw new Error(`Print service answered status=${response.status}`);
+    if (!response.ok) throw new Error(`Print service returned status=${response.status}`);
     return createObjectFile(await response.blob(), fileName);
   },
 };

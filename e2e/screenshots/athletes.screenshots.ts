@@ -4,18 +4,15 @@ import { subHours } from 'date-fns';
 import { buildAthleteProfile, buildSession, buildTrial } from '@/dev/testing/builders';
 import { buildJump } from '@/dev/testing/smart-trials';
 import { openSyncDevice } from '@/dev/testing/sync-device';
+import { getButton } from '@/e2e/support/form-steps';
 import { createAthlete } from '@/lib/database/athletes';
 import type { Transaction } from '@/lib/database/database';
 import { insertRecord } from '@/lib/database/record-writes';
 
 import { expect, test } from './fixtures';
 
-const LONG_NAME =
+const LONGEST_NAME =
   'María de los Ángeles Fernández-Villaverde y Rodríguez de la Santísima Trinidad Etxeberria Goikoetxea Wolfeschlegelstein';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openAthlete(page: Page, name: string) {
   await page.getByRole('searchbox').fill(name);
@@ -65,7 +62,7 @@ test('a new account', async ({ device, account, page, captureScreen }) => {
   await getButton(page, 'Add athlete').click();
   await captureScreen('athlete-form-new');
 
-  await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_NAME);
   await page.getByRole('textbox', { name: 'Body mass' }).fill('72,5');
   await page.locator('input[type=date]').fill('2003-03-14');
   await captureScreen('athlete-form-filled');

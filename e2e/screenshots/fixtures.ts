@@ -45,7 +45,7 @@ export const test = base.extend<ScreenshotFixtures>({
       await page.waitForTimeout(TRANSITION_MS);
       if (!name.endsWith('-loading')) await expect(getLoadingRows(page)).toHaveCount(0);
 
-      // The pictures come first, because a toast or a scan may end during the checks.
+      // The screenshots come first, because a toast or a scan may end during the checks.
       for (const colorScheme of colorSchemes) {
         await applyColorScheme(page, colorScheme);
         const directory = path.join(

@@ -10,7 +10,7 @@ import {
   downloadPdf,
   extractPdfText,
   listPdfFonts,
-  savePdfPictures,
+  savePdfImages,
 } from '@/e2e/support/pdf';
 
 import { expect, test } from './fixtures';
@@ -44,7 +44,7 @@ for (const [name, sample] of Object.entries(PDF_SAMPLES)) {
 
     const pdf = await exportSample(page, sample);
 
-    savePdfPictures(pdf, path.join(PDF_DIRECTORY, name));
+    savePdfImages(pdf, path.join(PDF_DIRECTORY, name));
     expect(extractPdfText(pdf)).toContain(sample.profile.name?.slice(0, 30));
     expect(countPdfPages(pdf)).toBe(sample.pageCount);
     for (const font of listPdfFonts(pdf)) expect(font).toMatch(EMBEDDED_GEIST_PATTERN);
@@ -63,7 +63,7 @@ test.describe('with a decimal comma', () => {
 
     const pdf = await exportSample(page, PDF_SAMPLES['all-steps']);
 
-    savePdfPictures(pdf, path.join(PDF_DIRECTORY, 'mm-decimal-comma'));
+    savePdfImages(pdf, path.join(PDF_DIRECTORY, 'mm-decimal-comma'));
     expect(extractPdfText(pdf)).toContain('CMJ 333 344 339 339 344 1,6');
   });
 });

@@ -7,9 +7,7 @@ import { calculateQ } from '@/lib/metrics/measures';
 import type { Session, Trial } from '@/lib/records';
 
 import { test as base } from './fixtures';
-import { openLatestSession, uploadAthlete } from './session-steps';
-
-const LONG_NAME = 'María de los Ángeles Fernández-Villaverde y Rodríguez de la Fuente';
+import { LONG_NAME, openLatestSession, uploadAthlete } from './session-steps';
 
 type ResultFixtures = {
   /** Uploads an athlete with one session to a new account, signs in and opens the session. */

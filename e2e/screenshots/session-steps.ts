@@ -7,6 +7,8 @@ import { createAthlete } from '@/lib/database/athletes';
 import { insertSessionCopy } from '@/lib/database/session-corrections';
 import type { AthleteProfile, Session, Trial } from '@/lib/records';
 
+export const LONG_NAME = 'María de los Ángeles Fernández-Villaverde y Rodríguez de la Fuente';
+
 export type AthleteHistory = {
   profile: Partial<AthleteProfile>;
   sessions: { session: Session; trials: Trial[] }[];

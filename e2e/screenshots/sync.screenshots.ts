@@ -9,8 +9,7 @@ import { chooseRosterFile, createCsvFile } from '@/e2e/support/roster-steps';
 import { deleteAthlete } from '@/lib/database/athletes';
 
 import { expect, test } from './fixtures';
-
-const LONG_NAME = 'María de los Ángeles Fernández-Villaverde y Rodríguez de la Fuente';
+import { LONG_NAME } from './session-steps';
 
 async function openBackupRow(page: Page, title: string): Promise<void> {
   await page.getByRole('button', { name: title }).click();
@@ -87,7 +86,7 @@ test('offline work and its conflicts', async ({
 });
 
 test('a long upload', async ({ device, page, account, captureScreen }) => {
-  // The first batch is answered. The second stays pending, which holds the progress still.
+  // The first batch receives its response. The second stays pending, so the progress is constant.
   await page.route('**/sync/push', () => undefined);
   await page.route('**/sync/push', (route) => route.continue(), { times: 1 });
   await device.signIn(account);

@@ -32,6 +32,6 @@ export function listPdfFonts(pdf: Buffer): string[] {
 }
 
 /** Writes PATH_PREFIX-PAGE.png for each page. */
-export function savePdfPictures(pdf: Buffer, pathPrefix: string): void {
+export function savePdfImages(pdf: Buffer, pathPrefix: string): void {
   runPoppler('pdftoppm', ['-png', '-r', '110', '-', pathPrefix], pdf);
 }

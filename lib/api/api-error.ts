@@ -11,7 +11,7 @@ type ApiErrorDetails = {
 };
 
 /**
- * A failed request. `refused` means that the Saltus server answered with an error body. Everything
+ * A failed request. `refused` means that the Saltus server responded with an error body. Everything
  * else is `network`: no connection, a timeout, or a response from a proxy or a captive portal.
  */
 export class ApiError extends Error {

@@ -219,7 +219,7 @@ describe('failures', () => {
     expect(server.records.listRecords('athlete')).toHaveLength(1);
   });
 
-  it('keeps the queue when SQLite cannot store the answer', async () => {
+  it('keeps the queue when SQLite cannot store the response', async () => {
     const { device, engine } = await startEngine();
     await addAthlete(device);
     jest.spyOn(console, 'warn').mockImplementation();
