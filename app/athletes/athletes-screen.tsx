@@ -1,18 +1,17 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TabScreenProps } from '@/app/routes';
 import { AthletePane } from '@/components/athletes/athlete-pane';
 import { Roster } from '@/components/athletes/roster';
-import { Canvas, Separator } from '@/components/ui';
+import { Canvas, Separator, useTopInset } from '@/components/ui';
 import { size } from '@/constants/theme';
 import { useRosterOverview } from '@/hooks/use-athlete-list';
 import { useLayout } from '@/hooks/use-layout';
 
 export function AthletesScreen({ navigation }: TabScreenProps<'Athletes'>) {
   const { data: overview } = useRosterOverview();
-  const insets = useSafeAreaInsets();
+  const topInset = useTopInset();
   const [selectedAthleteId, setSelectedAthleteId] = useState<string | null>(null);
   const isSplit = useLayout() === 'split' && overview?.athleteCount !== 0;
   const paneAthleteId = isSplit ? (selectedAthleteId ?? overview?.firstAthleteId ?? null) : null;
@@ -35,7 +34,7 @@ export function AthletesScreen({ navigation }: TabScreenProps<'Athletes'>) {
         </View>
         {isSplit && (
           <>
-            <View style={[styles.divider, { marginTop: -insets.top }]}>
+            <View style={[styles.divider, { marginTop: -topInset }]}>
               <Separator isVertical />
             </View>
             <View style={styles.detailPane}>

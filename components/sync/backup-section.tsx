@@ -108,5 +108,5 @@ function ConflictsRow({ conflictCount }: BackupSummary) {
 
 const styles = StyleSheet.create({
   action: { padding: spacing.md },
-  badges: { maxWidth: '35%', alignItems: 'flex-end', gap: spacing.xs },
+  badges: { alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ButtonRow } from '@/components/ui/button-row';
+import { CompactText } from '@/components/ui/compact-text';
 import { useBottomInset } from '@/components/ui/use-bottom-inset';
 import { size, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
@@ -15,7 +16,9 @@ export function ActionBar({ children, maxWidth = size.contentWidth }: ActionBarP
 
   return (
     <View style={[styles.bar, { paddingBottom }]}>
-      <ButtonRow style={[styles.buttons, { maxWidth }]}>{children}</ButtonRow>
+      <ButtonRow style={[styles.buttons, { maxWidth }]}>
+        <CompactText>{children}</CompactText>
+      </ButtonRow>
     </View>
   );
 }

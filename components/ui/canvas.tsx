@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTopInset } from '@/components/ui/use-top-inset';
 import { useTheme } from '@/context/theme-context';
 
 type CanvasProps = { children: ReactNode };
@@ -10,7 +11,8 @@ type CanvasProps = { children: ReactNode };
 /** The background of every screen, inset from the status bar and the side notches. */
 export function Canvas({ children }: CanvasProps) {
   const { colors } = useTheme();
-  const { top, left, right } = useSafeAreaInsets();
+  const top = useTopInset();
+  const { left, right } = useSafeAreaInsets();
 
   return (
     <LinearGradient

@@ -38,4 +38,5 @@ export { TextField } from './text-field';
 export { hideActionToast, showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
 export { useBottomInset } from './use-bottom-inset';
+export { useTopInset } from './use-top-inset';
 export { VirtualList } from './virtual-list';

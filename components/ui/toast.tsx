@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { ActionButton } from '@/components/ui/action-button';
@@ -9,6 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { TONE_ICONS } from '@/components/ui/notice';
 import { Panel } from '@/components/ui/panel';
+import { useTopInset } from '@/components/ui/use-top-inset';
 import { durationMs, size, spacing, type Theme, type Tone } from '@/constants/theme';
 import { useStyles, useTheme } from '@/context/theme-context';
 
@@ -74,7 +74,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Mount it once, as the last child of the app's root. */
 export function ToastHost() {
-  const { top } = useSafeAreaInsets();
+  const top = useTopInset();
   const duration = useReducedMotion() ? 0 : durationMs.enter;
 
   return (
