@@ -19,9 +19,9 @@ UPLOAD_PATH = re.compile(r"/reports/[^/]+/email$")
 
 
 class BodyLimitMiddleware:
-    """Answers 413 to an oversized body, whether or not it declares its Content-Length.
+    """Returns 413 for an oversized body, whether or not it declares its Content-Length.
 
-    Starlette's own middleware answers in plain text and does not name the limit.
+    Starlette's own middleware responds in plain text and does not name the limit.
     """
 
     def __init__(self, app: ASGIApp) -> None:
@@ -73,7 +73,7 @@ class NoStoreMiddleware:
 
 
 class UnhandledErrorMiddleware:
-    """Answers 500 to an unhandled exception.
+    """Returns 500 for an unhandled exception.
 
     An exception handler would re-raise it, and uvicorn would log its message, which can quote
     athlete data.

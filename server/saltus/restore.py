@@ -9,7 +9,7 @@ from saltus.sync.models import SyncClock
 
 
 def start_new_epoch(db: Session) -> None:
-    """Make every device upload its records again, and end access that the backup brought back."""
+    """Make every device upload its records again, and revoke every restored share."""
     db.execute(update(SyncClock).values(epoch=generate_id()))
     revoke_all_shares(db)
 

@@ -29,11 +29,11 @@ async def get_token_claims(credentials: Credentials) -> TokenClaims:
     return decode_access_token(get_access_token(credentials))
 
 
-async def limit_client(request: Request) -> None:
+async def enforce_client_rate_limit(request: Request) -> None:
     get_rate_limiters().client.record_request(request.client.host if request.client else "")
 
 
 CurrentAccount = Annotated[Account, Depends(get_current_account)]
 # For an endpoint that calls `get_token_account` in its own transaction.
 AccessTokenClaims = Annotated[TokenClaims, Depends(get_token_claims)]
-ClientRateLimit = Depends(limit_client)
+ClientRateLimit = Depends(enforce_client_rate_limit)

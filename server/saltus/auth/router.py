@@ -78,7 +78,7 @@ def sign_out(body: RefreshTokenRequest, db: DatabaseSession) -> None:
     responses=describe_errors(429),
 )
 def request_reset(body: ResetRequest, db: DatabaseSession) -> None:
-    """Answers the same whether or not the account exists."""
+    """The response is the same whether or not the account exists."""
     get_rate_limiters().code_mail.record_request(body.email)
     service.request_reset(db, body.email)
     db.commit()
@@ -138,7 +138,7 @@ def get_account(account: CurrentAccount) -> AccountResponse:
 def delete_account(
     body: DeleteAccountRequest, db: DatabaseSession, account: CurrentAccount
 ) -> None:
-    """Erases the account and all that it owns. A wrong password answers 403."""
+    """Erases the account and all that it owns. A wrong password returns 403."""
     get_rate_limiters().address.record_request(account.email)
     service.delete_account(db, account, body.password)
     db.commit()

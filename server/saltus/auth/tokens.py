@@ -25,7 +25,7 @@ class InvalidTokenError(UnauthorizedError):
 
 
 class TokenClaims(NamedTuple):
-    """Whom a token was issued to. Only `get_token_account` knows whether it is still valid."""
+    """The subject of a token. Only `get_token_account` checks that it is still valid."""
 
     account_id: str
     token_version: int

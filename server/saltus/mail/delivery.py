@@ -20,7 +20,7 @@ logger = logging.getLogger(__name__)
 
 MAX_BACKOFF_EXPONENT = 7
 
-# An attempt holds a thread and a database connection. A slow SMTP server must not take them all.
+# An attempt holds a thread and a database connection. A slow SMTP server must not exhaust them.
 delivery_limiter = CapacityLimiter(2)
 
 

@@ -42,7 +42,7 @@ def revoke_grants(db: Session, condition: ColumnElement[bool], changed_at: datet
 def mark_grants_changed(
     db: Session, owner_id: str, athlete_ids: Collection[str], changed_at: datetime
 ) -> Sequence[str]:
-    """Make the colleagues' next pull look at these athletes, and return the colleagues' ids."""
+    """Make the colleagues' next pull include these athletes, and return the colleagues' ids."""
     parameters = {
         "owner_id": owner_id,
         "athlete_ids": ",".join(athlete_ids),

@@ -19,7 +19,7 @@ def send_invitation(db: Session, owner: Account, share: Share) -> None:
         get_rate_limiters().invitation.record_request(f"from:{owner.id}")
         get_rate_limiters().invitation.record_request(f"to:{share.colleague_email}")
     except RateLimitError:
-        # The share itself applies: a 429 would hold up the jumps that are queued behind it.
+        # The share itself applies: a 429 would block the changes that are queued after it.
         logger.info("Invitation for share %s skipped: rate limit exceeded", share.id)
         return
     mail = compose_mail(

@@ -8,7 +8,7 @@ from saltus.database import Base, UuidString
 
 
 class Grant(Base):
-    """A colleague's access to an athlete: the only thing that a pull consults.
+    """A colleague's access to an athlete: the only permission that a pull reads.
 
     A share is the owner's record. Its grant outlives both it and the owner's account, so that the
     colleague's devices still learn of the removal.

@@ -1,4 +1,4 @@
-"""Gives the pushed changes of every type one shape, so that each rule is written once."""
+"""Normalizes the pushed changes of every type, so that each rule is written once."""
 
 from dataclasses import dataclass
 from datetime import datetime

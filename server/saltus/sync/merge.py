@@ -109,7 +109,7 @@ class Merge:
         if has_same_fields(winner, loser):
             return build_result(change, "applied", winner)
         if change.type == "report":
-            # A report is derived from its trials, so its losing version is not worth keeping.
+            # A report is derived from its trials, so its losing version is not stored.
             return build_result(change, "conflict", winner)
         conflict = self._add_conflict(change, "concurrent_edit", loser, loser_device_id)
         return build_result(change, "conflict", winner, conflict)

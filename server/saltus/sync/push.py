@@ -60,7 +60,7 @@ def is_plain_write(result: ChangeResult) -> bool:
 def apply_deletes(
     db: Session, merge: Merge, changes: list[PushedChange]
 ) -> dict[RecordKey, ChangeResult]:
-    """Return the results of the deletes that apply. `Merge.apply_change` answers the others."""
+    """Return the results of the deletes that apply. `Merge.apply_change` handles the others."""
     deletes = [
         change
         for change in changes

@@ -2,7 +2,7 @@ from tests.support.builders import create_address
 from tests.support.device import sign_in
 
 
-def test_address_limit_answers_429_with_retry_after(client, owner, override_settings):
+def test_address_limit_returns_429_with_retry_after(client, owner, override_settings):
     override_settings(RATE_LIMIT_ADDRESS_PER_MINUTE=1)
     sign_in(client, owner.email, "wrong")
 
@@ -12,7 +12,7 @@ def test_address_limit_answers_429_with_retry_after(client, owner, override_sett
     assert 1 <= int(response.headers["Retry-After"]) <= 61
 
 
-def test_address_limit_spares_other_addresses(client, owner, override_settings):
+def test_address_limit_does_not_affect_other_addresses(client, owner, override_settings):
     override_settings(RATE_LIMIT_ADDRESS_PER_MINUTE=1)
     sign_in(client, create_address())
 

@@ -13,12 +13,12 @@ def send_sign_up(client, **fields):
     return client.post("/auth/signup", json=body)
 
 
-def refresh(device):
+def send_refresh(device):
     body = {"refreshToken": device.credentials["refreshToken"]}
     return device.client.post("/auth/refresh", json=body)
 
 
-def age_refresh_tokens(database, device, day_count):
+def backdate_refresh_tokens(database, device, day_count):
     database.execute(
         "UPDATE refresh_tokens SET last_used_at = last_used_at - :age WHERE account_id = :id",
         age=timedelta(days=day_count),
@@ -67,7 +67,7 @@ def test_sign_in_returns_the_same_assessor(client, owner):
     assert sign_in(client, owner.email).json()["assessor"]["id"] == owner.account_id
 
 
-def test_wrong_password_and_unknown_address_are_answered_alike(client, owner):
+def test_wrong_password_and_unknown_address_get_the_same_response(client, owner):
     wrong_password = sign_in(client, owner.email, "wrong")
     unknown_address = sign_in(client, create_address())
 
@@ -83,31 +83,31 @@ def test_database_holds_no_password_or_refresh_token(owner, database):
 
 
 def test_refresh_can_be_repeated_after_a_lost_response(client, owner):
-    refresh(owner)
+    send_refresh(owner)
 
-    headers = {"Authorization": f"Bearer {refresh(owner).json()['accessToken']}"}
+    headers = {"Authorization": f"Bearer {send_refresh(owner).json()['accessToken']}"}
 
     assert client.get("/auth/account", headers=headers).json()["assessor"]["id"] == owner.account_id
 
 
 def test_refresh_token_expires_after_90_days_without_use(owner, database):
-    age_refresh_tokens(database, owner, 90)
+    backdate_refresh_tokens(database, owner, 90)
 
-    assert refresh(owner).status_code == 401
+    assert send_refresh(owner).status_code == 401
 
 
 def test_use_extends_a_refresh_token(owner, database):
-    age_refresh_tokens(database, owner, 89)
-    refresh(owner)
-    age_refresh_tokens(database, owner, 89)
+    backdate_refresh_tokens(database, owner, 89)
+    send_refresh(owner)
+    backdate_refresh_tokens(database, owner, 89)
 
-    assert refresh(owner).status_code == 200
+    assert send_refresh(owner).status_code == 200
 
 
 def test_sign_out_revokes_the_refresh_token(client, owner):
     client.post("/auth/signout", json={"refreshToken": owner.credentials["refreshToken"]})
 
-    assert refresh(owner).status_code == 401
+    assert send_refresh(owner).status_code == 401
 
 
 def test_sign_out_leaves_other_devices_signed_in(client, owner):
@@ -115,7 +115,7 @@ def test_sign_out_leaves_other_devices_signed_in(client, owner):
 
     client.post("/auth/signout", json={"refreshToken": other_token})
 
-    assert refresh(owner).status_code == 200
+    assert send_refresh(owner).status_code == 200
 
 
 def test_access_token_lasts_15_minutes(owner):

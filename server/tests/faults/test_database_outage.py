@@ -10,7 +10,7 @@ def test_terminated_connections_are_replaced_without_an_error(owner, history, da
     assert owner.pull_records("athlete") == [history["athlete"]]
 
 
-def test_outage_answers_503_with_retry_after(client, owner, database):
+def test_outage_returns_503_with_retry_after(client, owner, database):
     with database.refuse_connections():
         responses = [client.get("/health"), owner.send_push(), owner.request("GET", "/sync")]
 
@@ -26,7 +26,7 @@ def test_push_succeeds_after_an_outage(owner, database):
     assert owner.push(change)[0]["status"] == "applied"
 
 
-def test_lock_timeout_answers_503(owner, database, override_settings):
+def test_lock_timeout_returns_503(owner, database, override_settings):
     override_settings(DATABASE_LOCK_TIMEOUT_SECONDS=0.05)
     get_engine().dispose()
     get_engine.cache_clear()

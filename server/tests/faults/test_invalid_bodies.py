@@ -12,7 +12,7 @@ from saltus.errors import ErrorResponse
 from tests.support.builders import build_share, create_address
 from tests.support.device import PASSWORD
 
-quick_settings = settings(
+hypothesis_settings = settings(
     max_examples=20,
     derandomize=True,
     database=None,
@@ -52,18 +52,18 @@ JSON_ROUTES = [
 ]
 
 
-def list_slots(value):
+def list_locations(value):
     """Return every (container, key) pair within `value`."""
     keys = (
         value if isinstance(value, dict) else range(len(value)) if isinstance(value, list) else []
     )
-    return [slot for key in keys for slot in [(value, key), *list_slots(value[key])]]
+    return [location for key in keys for location in [(value, key), *list_locations(value[key])]]
 
 
 def corrupt_body(data, body):
     body = copy.deepcopy(body)
-    slots = list_slots(body)
-    container, key = slots[data.draw(st.sampled_from(range(len(slots))))]
+    locations = list_locations(body)
+    container, key = locations[data.draw(st.sampled_from(range(len(locations))))]
     container[key] = data.draw(json_values)
     return json.dumps(body)
 
@@ -80,14 +80,14 @@ def check_response(response):
 
 
 @pytest.mark.parametrize("route", JSON_ROUTES)
-@quick_settings
+@hypothesis_settings
 @given(content=st.binary() | json_values.map(json.dumps) | st.just("[" * 100_000))
 def test_arbitrary_body(owner, route, content):
     check_response(send_json(owner, route, content))
 
 
 @pytest.mark.parametrize("route", JSON_ROUTES[:-1])
-@quick_settings
+@hypothesis_settings
 @given(data=st.data())
 def test_body_with_one_arbitrary_field(owner, history, route, data):
     body = {
@@ -103,7 +103,7 @@ def test_body_with_one_arbitrary_field(owner, history, route, data):
     check_response(send_json(owner, route, corrupt_body(data, body)))
 
 
-@settings(quick_settings, max_examples=150)
+@settings(hypothesis_settings, max_examples=150)
 @given(data=st.data())
 def test_push_with_one_arbitrary_field(owner, history, data):
     records = history | {"share": build_share(history["athlete"], create_address())}
@@ -118,26 +118,26 @@ encodable_texts = texts.map(lambda text: text.encode(errors="replace").decode()[
 
 
 @pytest.mark.parametrize("name", ["since", "limit"])
-@quick_settings
+@hypothesis_settings
 @given(value=encodable_texts)
 def test_arbitrary_pull_parameter(owner, name, value):
     check_response(owner.request("GET", "/sync", params={name: value}))
 
 
-@quick_settings
+@hypothesis_settings
 @given(share_id=encodable_texts)
 def test_arbitrary_share_id(owner, share_id):
     check_response(owner.request("DELETE", f"/shares/x{quote(share_id)}"))
 
 
 @pytest.mark.parametrize("name", ["recipient", "idempotencyKey", "fileName"])
-@quick_settings
+@hypothesis_settings
 @given(value=encodable_texts)
 def test_report_mail_with_one_arbitrary_field(owner, history, name, value):
     check_response(owner.email_report(history["report"], **{name: value}))
 
 
-@quick_settings
+@hypothesis_settings
 @given(content=st.binary().map(lambda tail: b"--x\r\n" + tail))
 def test_malformed_multipart_body(owner, history, content):
     headers = owner.headers | {"Content-Type": "multipart/form-data; boundary=x"}

@@ -33,7 +33,7 @@ def test_kill_during_a_push_stores_nothing_until_the_retry(server, server_databa
     assert {result["status"] for result in owner.push(*changes)} == {"applied"}
 
 
-def test_connection_lost_during_a_push_answers_503(server_database, owner):
+def test_connection_lost_during_a_push_returns_503(server_database, owner):
     changes = [owner.build_change(*item) for item in build_history().items()]
     with ThreadPoolExecutor() as executor, server_database.engine.begin() as connection:
         connection.execute(text("LOCK TABLE records IN SHARE MODE"))

@@ -14,7 +14,7 @@ def test_athlete_delete_removes_everything_beneath_it(owner, tablet, history, sh
     assert list_removed_types(tablet) == ["athlete", "report", "session", "share", "trial"]
 
 
-def test_session_delete_spares_the_other_sessions(owner, tablet, history):
+def test_session_delete_keeps_the_other_sessions(owner, tablet, history):
     other_session = owner.push_record("session", build_session(history["athlete"]))["record"]
 
     owner.push_delete("session", history["session"])
@@ -33,7 +33,7 @@ def test_delete_erases_content_and_conflicts_from_the_database(owner, tablet, hi
 
 
 @pytest.mark.parametrize("record_type", ["athlete", "session", "trial", "report"])
-def test_edit_of_a_deleted_record_is_answered_with_deleted(owner, tablet, history, record_type):
+def test_edit_of_a_deleted_record_has_the_status_deleted(owner, tablet, history, record_type):
     owner.push_delete("athlete", history["athlete"])
 
     result = tablet.push_record(record_type, history[record_type] | {"updatedAt": LATER})

@@ -23,7 +23,7 @@ def test_later_change_follows_the_new_cursor(owner, tablet):
     assert owner.pull_records("athlete") == [athlete]
 
 
-def test_write_of_another_account_does_not_hold_back_the_cursor(owner, colleague, history):
+def test_write_of_another_account_does_not_block_the_cursor(owner, colleague, history):
     owner.pull()
     colleague.push_history()
 
