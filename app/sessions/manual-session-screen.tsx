@@ -6,7 +6,6 @@ import { ManualSessionBody } from '@/components/recording/manual-session-body';
 import { RecordingLoader } from '@/components/recording/recording-loader';
 import { SessionLayout } from '@/components/recording/session-layout';
 import { ActionButton } from '@/components/ui';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useSessionRecorder } from '@/hooks/use-session-recorder';
 import type { Recording } from '@/lib/database/recordings';
 
@@ -22,8 +21,6 @@ export function ManualSessionScreen({ route }: StackScreenProps<'ManualSession'>
 
 function ManualSession({ recording }: { recording: Recording }) {
   const { recorder, exit, subtitle } = useSessionRecorder(recording);
-  // With their icons, the buttons would wrap the action bar onto two lines.
-  const isNarrow = useIsNarrow();
   const [sheetMode, setSheetMode] = useState<GestureSheetMode | null>(null);
   const editGesture = useCallback(() => setSheetMode('edit'), []);
 
@@ -39,12 +36,12 @@ function ManualSession({ recording }: { recording: Recording }) {
           <>
             <ActionButton
               variant="outlined"
-              icon={isNarrow ? undefined : 'add'}
+              icon="add"
               label="New gesture"
               onPress={() => setSheetMode('new')}
             />
             <ActionButton
-              icon={isNarrow ? undefined : 'checkmark'}
+              icon="checkmark"
               label="End session"
               isBusy={exit.isEnding}
               onPress={() => exit.end('completed')}

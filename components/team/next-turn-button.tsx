@@ -1,4 +1,3 @@
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui';
@@ -7,9 +6,6 @@ import { isCountedTrial } from '@/lib/metrics/trials';
 import type { Recorder } from '@/lib/recording/recorder';
 import { listSetTrials } from '@/lib/recording/target';
 import { isLastStep } from '@/lib/team/turns';
-
-/** In a narrower window the arrow would wrap the action bar onto two lines. */
-const MIN_ARROW_WINDOW_WIDTH = 360;
 
 type NextTurnButtonProps = {
   recorder: Recorder;
@@ -26,7 +22,6 @@ export function NextTurnButton(props: NextTurnButtonProps) {
     recorder.store,
     ({ trials, target }) => !listSetTrials(trials, target).some(isCountedTrial),
   );
-  const hasArrow = useWindowDimensions().width >= MIN_ARROW_WINDOW_WIDTH;
   const isLastAthlete = test.queue.length === 1;
 
   if (isLastAthlete && isLastStep(test)) {
@@ -42,7 +37,7 @@ export function NextTurnButton(props: NextTurnButtonProps) {
   }
   return (
     <ActionButton
-      icon={hasArrow ? 'arrow-forward' : undefined}
+      icon="arrow-forward"
       label={isLastAthlete ? 'Next step' : 'Next athlete'}
       isDisabled={isDisabled}
       onPress={onNext}

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { radius, size, spacing, type ColorName, type Theme } from '@/constants/theme';
 import { useStyles, useTheme } from '@/context/theme-context';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 type ButtonVariant = 'filled' | 'outlined' | 'text' | 'destructive';
 
@@ -49,8 +50,9 @@ export function ActionButton({
   const { colors } = useTheme();
   const isInRow = useContext(IsInButtonRowContext);
   const hasLargeText = useHasLargeText();
-  // Without their icons, large labels still fit side by side.
-  const showsIcon = !isBusy && !(isInRow && hasLargeText);
+  const isNarrow = useIsNarrow();
+  // Without their icons, the buttons of a crowded row still fit side by side.
+  const showsIcon = !isBusy && !(isInRow && (hasLargeText || isNarrow));
   const color = LABEL_COLORS[variant];
 
   return (
@@ -96,7 +98,7 @@ const createStyles = ({ colors, tones }: Theme) =>
       borderRadius: radius.control,
     },
     compact: { minHeight: size.touchTarget },
-    inRow: { flexGrow: 1, paddingHorizontal: spacing.md },
+    inRow: { flexGrow: 1, paddingHorizontal: spacing.sm },
     label: { flexShrink: 1 },
     filled: { backgroundColor: colors.primaryFill },
     outlined: {

@@ -81,7 +81,7 @@ export function ScreenLayout({
           offset={{ opened: Math.max(bottomInset - spacing.md, 0) }}
           onLayout={(event) => setActionBarHeight(event.nativeEvent.layout.height)}
         >
-          <CompactText>{actionBar}</CompactText>
+          {actionBar}
         </KeyboardStickyView>
       )}
     </Canvas>
