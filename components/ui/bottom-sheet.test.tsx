@@ -1,9 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { AppText, BottomSheet, showToast, ToastHost } from '@/components/ui';
 import { themes } from '@/constants/theme';
 import { ThemeContext } from '@/context/theme-context';
+import { pressButton } from '@/dev/testing/screen-steps';
 
 type HostProps = { isVisible?: boolean; hasUnsavedChanges?: boolean; onClose?: () => void };
 
@@ -23,40 +24,36 @@ function Host({ isVisible = true, hasUnsavedChanges, onClose = jest.fn() }: Host
   );
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-it('closes at once without unsaved changes', () => {
+it('closes at once without unsaved changes', async () => {
   const onClose = jest.fn();
-  render(<Host onClose={onClose} />);
+  await renderAsync(<Host onClose={onClose} />);
 
-  pressButton('Close');
+  await pressButton('Close');
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-it('asks before dropping unsaved changes', () => {
+it('asks before dropping unsaved changes', async () => {
   const onClose = jest.fn();
-  render(<Host hasUnsavedChanges onClose={onClose} />);
+  await renderAsync(<Host hasUnsavedChanges onClose={onClose} />);
 
-  pressButton('Close');
+  await pressButton('Close');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
 });
 
-it('asks within its own modal, because iOS cannot dismiss two at once', () => {
-  render(<Host hasUnsavedChanges />);
+it('asks within its own modal, because iOS cannot dismiss two at once', async () => {
+  await renderAsync(<Host hasUnsavedChanges />);
 
-  pressButton('Close');
+  await pressButton('Close');
 
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
 });
 
-it('returns to the sheet when the back button answers the question', () => {
-  render(<Host hasUnsavedChanges />);
-  pressButton('Close');
+it('returns to the sheet when the back button answers the question', async () => {
+  await renderAsync(<Host hasUnsavedChanges />);
+  await pressButton('Close');
 
   fireEvent(screen.getByLabelText('Share'), 'requestClose');
 
@@ -64,21 +61,21 @@ it('returns to the sheet when the back button answers the question', () => {
   expect(screen.getByText('Content')).toBeOnTheScreen();
 });
 
-it('closes once the changes are discarded', () => {
+it('closes once the changes are discarded', async () => {
   const onClose = jest.fn();
-  render(<Host hasUnsavedChanges onClose={onClose} />);
-  pressButton('Close');
+  await renderAsync(<Host hasUnsavedChanges onClose={onClose} />);
+  await pressButton('Close');
 
-  pressButton('Discard');
+  await pressButton('Discard');
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-it('keeps its toast on screen after it closes', () => {
-  render(<Host />);
+it('keeps its toast on screen after it closes', async () => {
+  await renderAsync(<Host />);
   act(() => showToast({ message: 'Invitation sent' }));
 
-  screen.rerender(<Host isVisible={false} />);
+  await screen.rerenderAsync(<Host isVisible={false} />);
 
   expect(screen.getByText('Invitation sent')).toBeOnTheScreen();
 });
