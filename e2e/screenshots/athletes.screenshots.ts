@@ -9,7 +9,7 @@ import { createAthlete } from '@/lib/database/athletes';
 import type { Transaction } from '@/lib/database/database';
 import { insertRecord } from '@/lib/database/record-writes';
 
-import { expect, test } from './fixtures';
+import { expect, getLoadingRows, test } from './fixtures';
 
 const LONGEST_NAME =
   'María de los Ángeles Fernández-Villaverde y Rodríguez de la Santísima Trinidad Etxeberria Goikoetxea Wolfeschlegelstein';
@@ -77,6 +77,17 @@ test('a new account', async ({ device, account, page, captureScreen }) => {
 
   await getButton(page, 'Back').click();
   await captureScreen('athletes-long-name');
+});
+
+test('the first download', async ({ device, account, page, captureScreen }) => {
+  // The request is never answered.
+  await page.route(
+    ({ pathname }) => pathname === '/api/sync',
+    () => undefined,
+  );
+  await device.signIn(account);
+  await expect(getLoadingRows(page)).toBeVisible();
+  await captureScreen('athletes-loading');
 });
 
 test('the list', async ({ seededDevice, page, captureScreen }) => {
