@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -7,14 +8,24 @@ import { spacing } from '@/constants/theme';
 
 type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
 
+/** Shows a typed character at once. The render that `onChangeText` causes follows it. */
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  const [text, showText] = useOptimistic(value);
+
+  function changeText(nextText: string) {
+    startTransition(() => {
+      showText(nextText);
+      onChangeText(nextText);
+    });
+  }
+
   return (
     <TextBox
       role="searchbox"
       aria-label={label}
       placeholder={label}
-      value={value}
-      onChangeText={onChangeText}
+      value={text}
+      onChangeText={changeText}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
@@ -24,13 +35,13 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         </View>
       }
       trailing={
-        value !== '' && (
+        text !== '' && (
           <IconButton
             icon="close-circle"
             label="Clear text"
             iconSize={20}
             color="textTertiary"
-            onPress={() => onChangeText('')}
+            onPress={() => changeText('')}
           />
         )
       }
