@@ -70,7 +70,12 @@ export async function hasWaitingEntry({ driver }: Reader): Promise<boolean> {
 }
 
 /** A session and its report share an id, so the caller also compares `recordType`. */
-export function listEntriesByRecordId({ db }: Reader, recordIds: string[]): Promise<QueueEntry[]> {
+export async function listEntriesByRecordId(
+  { db, driver }: Reader,
+  recordIds: string[],
+): Promise<QueueEntry[]> {
+  // During a restore the queue is empty, and SQLite would still sort the ids of each page.
+  if ((await driver.query('select 1 from upload_queue limit 1', [])).length === 0) return [];
   return db.select().from(uploadQueue).where(inIds(uploadQueue.recordId, recordIds));
 }
 
