@@ -1,5 +1,6 @@
 import { showToast } from '@/components/ui';
 import { BrowserDatePicker } from '@/dev/browser/date-picker';
+import { waitForFileLocks } from '@/dev/browser/file-locks';
 import { browserFiles, createObjectFile } from '@/dev/browser/files';
 import { createDeviceServices } from '@/lib/device/services';
 import { databaseFiles } from '@/lib/device/sqlite';
@@ -21,10 +22,14 @@ const keychain: KeyValueStorage = {
   removeItem: async (key) => localStorage.removeItem(`keychain.${key}`),
 };
 
+/** Awaited once: after the first open, this page holds the locks itself. */
+let fileLocksReleased: Promise<void> | undefined;
+
 /** The browser's file system has no shared memory, so WAL, as on a phone, needs an exclusive lock. */
 const browserDatabaseFiles: DatabaseFiles = {
   ...databaseFiles,
   async open(fileName) {
+    await (fileLocksReleased ??= waitForFileLocks());
     const driver = await databaseFiles.open(fileName);
     await driver.execute('PRAGMA locking_mode = EXCLUSIVE');
     return driver;
