@@ -1,7 +1,6 @@
 import { expect, test } from '@/e2e/support/fixtures';
-import { getButton } from '@/e2e/support/form-steps';
+import { addAndOpenAthlete, getButton } from '@/e2e/support/form-steps';
 import {
-  addAthlete,
   pairMat,
   runSmartSession,
   startSession,
@@ -30,7 +29,7 @@ test('check 2: mass validation', async ({ page }) => {
 test.describe('with a mat and a 70 kg athlete', () => {
   test.beforeEach(async ({ device, page }) => {
     await pairMat(device);
-    await addAthlete(page, 'Nora Vidal', 70);
+    await addAndOpenAthlete(page, 'Nora Vidal');
   });
 
   test('check 3: height from flight time', async ({ page, mat }) => {

@@ -3,8 +3,14 @@ import type { Page } from '@playwright/test';
 import { createVerifiedAccount } from '@/dev/backend';
 import type { Device } from '@/e2e/support/device';
 import { expect, test } from '@/e2e/support/fixtures';
-import { fillFields, getAthleteRow, getButton, getDialog } from '@/e2e/support/form-steps';
-import { addAthlete, pairMat, runManualSession } from '@/e2e/support/recording-steps';
+import {
+  addAndOpenAthlete,
+  fillFields,
+  getAthleteRow,
+  getButton,
+  getDialog,
+} from '@/e2e/support/form-steps';
+import { pairMat, runManualSession } from '@/e2e/support/recording-steps';
 
 const ATHLETE_NAME = 'Nora Vidal';
 
@@ -33,7 +39,7 @@ test.beforeEach(async ({ device, account }) => {
 
 test('check 8: offline sync', async ({ device, page, account, createDevice }) => {
   await device.setOffline(true);
-  await addAthlete(page, ATHLETE_NAME);
+  await addAndOpenAthlete(page, ATHLETE_NAME);
   await recordSession(device, [30, 34.4, 31]);
   await getButton(page, 'Back').click();
   await device.openTab('Settings');
@@ -51,7 +57,7 @@ test('check 8: offline sync', async ({ device, page, account, createDevice }) =>
 
 test('check 9: sharing', async ({ device, page, backend, createDevice }) => {
   const colleagueAccount = await createVerifiedAccount(backend);
-  await addAthlete(page, ATHLETE_NAME);
+  await addAndOpenAthlete(page, ATHLETE_NAME);
   await recordSession(device, [30]);
   await shareAthlete(page, colleagueAccount.email);
 
@@ -78,7 +84,7 @@ test('check 11: delete athlete', async ({ device, page, account, backend, create
     );
     return rows.map((row) => row.type);
   }
-  await addAthlete(page, ATHLETE_NAME);
+  await addAndOpenAthlete(page, ATHLETE_NAME);
   await recordSession(device, [30]);
   await recordSession(device, [31]);
   await expect
@@ -99,7 +105,7 @@ test('check 11: delete athlete', async ({ device, page, account, backend, create
 
 test('a revoked athlete closes with a notice', async ({ page, backend, createDevice }) => {
   const colleagueAccount = await createVerifiedAccount(backend);
-  await addAthlete(page, ATHLETE_NAME);
+  await addAndOpenAthlete(page, ATHLETE_NAME);
   await shareAthlete(page, colleagueAccount.email);
   const { page: colleaguePage, signIn } = await createDevice();
   await signIn(colleagueAccount);

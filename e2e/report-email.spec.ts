@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Backend } from '@/dev/backend';
 import { expect, test as base } from '@/e2e/support/fixtures';
-import { fillFields, getButton, getDialog } from '@/e2e/support/form-steps';
+import { addAndOpenAthlete, fillFields, getButton, getDialog } from '@/e2e/support/form-steps';
 import { countPdfPages, downloadPdf, extractPdfText } from '@/e2e/support/pdf';
-import { addAthlete, pairMat, runSmartSession } from '@/e2e/support/recording-steps';
+import { pairMat, runSmartSession } from '@/e2e/support/recording-steps';
 
 const ATHLETE_NAME = 'Zoë Núñez';
 const HEIGHTS = {
@@ -25,7 +25,7 @@ test.beforeEach(async ({ device, page, account }) => {
   await device.signIn(account);
   await pairMat(device);
   await device.setOffline(true);
-  await addAthlete(page, ATHLETE_NAME);
+  await addAndOpenAthlete(page, ATHLETE_NAME);
   await runSmartSession(device, HEIGHTS);
 });
 

@@ -20,7 +20,7 @@ import {
   listConflictDetails,
   type ConflictDetail,
 } from '@/lib/database/conflicts';
-import { getConflictAthleteName } from '@/lib/sync/descriptions';
+import { getConflictAthleteName } from '@/lib/sync/conflict-descriptions';
 import { restoreConflict } from '@/lib/sync/restore-conflict';
 
 const PAGE_SIZE = 30;

@@ -84,8 +84,8 @@ function getReadingColor({ field, question }: RosterColumn): ColorName {
   return field === null ? 'textTertiary' : 'textPrimary';
 }
 
-function createStyles({ colors }: Theme) {
-  return StyleSheet.create({
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
     tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     tile: {
       flexGrow: 1,
@@ -109,4 +109,3 @@ function createStyles({ colors }: Theme) {
     },
     texts: { flex: 1 },
   });
-}

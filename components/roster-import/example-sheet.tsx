@@ -54,12 +54,11 @@ export function ExampleSheet() {
   );
 }
 
-function createStyles({ colors, tones }: Theme) {
-  return StyleSheet.create({
+const createStyles = ({ colors, tones }: Theme) =>
+  StyleSheet.create({
     row: { flexDirection: 'row' },
     header: { backgroundColor: tones.primary.tint },
     body: { borderTopWidth: size.edge, borderColor: colors.separator },
     cell: { paddingVertical: spacing.md, paddingLeft: spacing.md },
     innerCell: { borderLeftWidth: size.edge, borderColor: colors.separator },
   });
-}

@@ -6,14 +6,14 @@ import { ActionButton, AppText, ButtonRow, Panel, Separator } from '@/components
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ConflictDetail } from '@/lib/database/conflicts';
+import { formatSessionTitle } from '@/lib/format/session-title';
 import { formatCount } from '@/lib/format/text';
-import { listDifferences } from '@/lib/sync/conflict-fields';
 import {
   describeConflictRecord,
-  describeSession,
   explainConflict,
   getConflictAthleteName,
-} from '@/lib/sync/descriptions';
+} from '@/lib/sync/conflict-descriptions';
+import { listDifferences } from '@/lib/sync/conflict-fields';
 
 type ConflictCardProps = {
   conflict: ConflictDetail;
@@ -81,7 +81,7 @@ function KeptWork({ keptSessions }: ConflictDetail) {
       <Separator />
       <View>
         <AppText variant="footnote" color="textTertiary">
-          {describeSession(session)}
+          {formatSessionTitle(session)}
         </AppText>
         <AppText>{formatCount(trials.length, 'jump')}</AppText>
       </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton, AppText, IconTile, ListItem, Rail, type IconName } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { PendingUpload } from '@/lib/database/pending-uploads';
-import { describeUpload, explainRejection } from '@/lib/sync/descriptions';
+import { describeUpload, explainRejection } from '@/lib/sync/upload-descriptions';
 
 type PendingUploadRowProps = { upload: PendingUpload; onCancelShare(shareId: string): void };
 

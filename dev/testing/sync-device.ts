@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 
 import type { Backend, Login } from '@/dev/backend';
 import { createMemoryDriver } from '@/dev/testing/memory-driver';
@@ -51,11 +51,7 @@ export async function openSyncDevice(
     database,
     connection,
     api,
-    async sync(overrides) {
-      // Lets Node drop the keep-alive sockets that closed while sql.js blocked the event loop.
-      await setTimeout(1);
-      await synchronize({ database, api: { ...api, ...overrides } });
-    },
+    sync: (overrides) => synchronize({ database, api: { ...api, ...overrides } }),
   };
 }
 

@@ -1,5 +1,5 @@
-import { getButton } from '@/e2e/support/form-steps';
-import { addAthlete, waitForRecording } from '@/e2e/support/recording-steps';
+import { addAndOpenAthlete, getButton } from '@/e2e/support/form-steps';
+import { waitForRecording } from '@/e2e/support/recording-steps';
 import {
   completeTurn,
   performJumps,
@@ -18,7 +18,7 @@ test('Team tab without athletes', async ({ device, account, page, captureScreen 
 
 test('Team tab without results', async ({ device, account, page, captureScreen }) => {
   await device.signIn(account);
-  await addAthlete(page, 'Maria Fernanda Wolfeschlegelsteinhausen-Bergerdorff de la Cruz');
+  await addAndOpenAthlete(page, 'Maria Fernanda Wolfeschlegelsteinhausen-Bergerdorff de la Cruz');
   await device.connectMat();
   await device.openTab('Team');
   await expect(page.getByText('No CMJ ranking yet')).toBeVisible();

@@ -6,15 +6,6 @@ import { SMART_GESTURES, TRIALS_PER_STEP } from '@/lib/gestures';
 import type { Device } from './device';
 import { getButton } from './form-steps';
 
-/** From the Athletes tab to the new athlete's detail screen. */
-export async function addAthlete(page: Page, name: string, massKg = 70): Promise<void> {
-  await getButton(page, 'New athlete').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await page.getByRole('textbox', { name: 'Body mass' }).fill(String(massKg));
-  await getButton(page, 'Save athlete').click();
-  await expect(page.getByRole('heading', { name })).toBeVisible();
-}
-
 /** Pairs the simulated mat on the Mat tab, then returns to the Athletes tab. */
 export async function pairMat({ page, openTab }: Device): Promise<void> {
   await openTab('Mat');

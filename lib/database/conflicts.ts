@@ -76,9 +76,33 @@ export async function saveConflict({ db }: Transaction, conflict: Conflict): Pro
     .onConflictDoUpdate({ target: conflicts.id, set: conflict });
 }
 
+/** Stores a losing version that exists only on this device. */
+export function saveLocalConflict(
+  transaction: Transaction,
+  { reason, recordType, losingVersion }: Pick<Conflict, 'reason' | 'recordType' | 'losingVersion'>,
+): Promise<void> {
+  return saveConflict(transaction, {
+    id: transaction.createId(),
+    reason,
+    recordType,
+    recordId: losingVersion.id,
+    athleteId: 'athleteId' in losingVersion ? losingVersion.athleteId : losingVersion.id,
+    sessionId: getSessionId(losingVersion),
+    losingVersion,
+    keptSessions: [],
+    createdAt: transaction.timestamp,
+    changedAt: null,
+  });
+}
+
 /** Deletes the losing version here and, through the queue, on the server. */
 export async function dismissConflict(transaction: Transaction, conflictId: string): Promise<void> {
   const conflict = await getConflict(transaction, conflictId);
   if (conflict?.changedAt) await enqueueRecords(transaction, 'conflict', [conflictId]);
   await transaction.db.delete(conflicts).where(eq(conflicts.id, conflictId));
+}
+
+export function getSessionId(record: Conflict['losingVersion']): string | null {
+  if ('sessionId' in record) return record.sessionId;
+  return 'athleteId' in record ? record.id : null;
 }

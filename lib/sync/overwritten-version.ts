@@ -1,8 +1,7 @@
-import { saveConflict } from '@/lib/database/conflicts';
+import { saveLocalConflict } from '@/lib/database/conflicts';
 import type { Transaction } from '@/lib/database/database';
 import { getStoredRecord } from '@/lib/database/stored-records';
 import type { StoredRecord } from '@/lib/records';
-import { getSessionId } from '@/lib/sync/server-changes';
 
 /**
  * Keeps the stored version as a conflict if `changes` would overwrite a value that was pulled
@@ -23,17 +22,9 @@ export async function keepOverwrittenVersion<Type extends 'athlete' | 'session'>
   );
   if (!overwritesPulledValue) return;
 
-  const losingVersion: StoredRecord<'athlete' | 'session'> = stored;
-  await saveConflict(transaction, {
-    id: transaction.createId(),
+  await saveLocalConflict(transaction, {
     reason: 'concurrent_edit',
     recordType,
-    recordId: stored.id,
-    athleteId: 'athleteId' in losingVersion ? losingVersion.athleteId : losingVersion.id,
-    sessionId: getSessionId(losingVersion),
-    losingVersion,
-    keptSessions: [],
-    createdAt: transaction.timestamp,
-    changedAt: null,
+    losingVersion: stored,
   });
 }

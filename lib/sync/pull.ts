@@ -1,5 +1,5 @@
 import type { PullResponse } from '@/lib/api/sync';
-import { saveConflict } from '@/lib/database/conflicts';
+import { saveLocalConflict } from '@/lib/database/conflicts';
 import type { Transaction } from '@/lib/database/database';
 import { getStoredRecord } from '@/lib/database/stored-records';
 import { getSyncState, updateSyncState } from '@/lib/database/sync-state';
@@ -12,7 +12,7 @@ import {
 import { awaitBoth } from '@/lib/sync/await-both';
 import { adoptEpoch } from '@/lib/sync/epoch';
 import { removeRecords } from '@/lib/sync/removals';
-import { getSessionId, storeServerChanges } from '@/lib/sync/server-changes';
+import { storeServerChanges } from '@/lib/sync/server-changes';
 import type { ServerChange, SyncTarget } from '@/lib/sync/types';
 
 // A landing waits for the transaction that applies one page.
@@ -94,16 +94,9 @@ async function keepRejectedVersion(transaction: Transaction, entry: QueueEntry):
   const record = await getStoredRecord(transaction, recordType, recordId);
   if (!record) return;
 
-  await saveConflict(transaction, {
-    id: transaction.createId(),
+  await saveLocalConflict(transaction, {
     reason: 'rejected_edit',
     recordType,
-    recordId,
-    athleteId: 'athleteId' in record ? record.athleteId : record.id,
-    sessionId: getSessionId(record),
     losingVersion: record,
-    keptSessions: [],
-    createdAt: transaction.timestamp,
-    changedAt: null,
   });
 }

@@ -17,7 +17,7 @@ export async function applyResults(
     const result = results[index];
     const change = batch.request.changes[index];
     if (!change || result?.id !== entry.recordId) {
-      throw new Error(`results[${index}] does not answer ${entry.recordType} id=${entry.recordId}`);
+      throw new Error(`results[${index}] does not match ${entry.recordType} id=${entry.recordId}`);
     }
     return { position: entry.position, change, result };
   });

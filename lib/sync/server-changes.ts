@@ -1,5 +1,5 @@
 import type { ApiSchemas } from '@/lib/api/types';
-import { saveConflict, type Conflict } from '@/lib/database/conflicts';
+import { getSessionId, saveConflict, type Conflict } from '@/lib/database/conflicts';
 import type { Reader, Transaction } from '@/lib/database/database';
 import { inIds } from '@/lib/database/in-ids';
 import { regenerateReport } from '@/lib/database/reports';
@@ -97,9 +97,4 @@ function toConflict(conflict: ApiSchemas['Conflict']): Conflict {
     createdAt: changedAt,
     changedAt,
   };
-}
-
-export function getSessionId(record: Conflict['losingVersion']): string | null {
-  if ('sessionId' in record) return record.sessionId;
-  return 'athleteId' in record ? record.id : null;
 }
