@@ -6,7 +6,7 @@ import { AthleteLoader } from '@/components/athletes/athlete-loader';
 import { DeleteAthleteButton } from '@/components/athletes/delete-athlete-button';
 import { ActionBar, ActionButton, DiscardDialog, ScreenLayout, StackHeader } from '@/components/ui';
 import { size } from '@/constants/theme';
-import { useAthleteForm } from '@/hooks/use-athlete-form';
+import { useAthleteForm } from '@/hooks/athletes/use-athlete-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { Athlete } from '@/lib/records';
 

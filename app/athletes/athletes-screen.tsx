@@ -6,8 +6,8 @@ import { AthletePane } from '@/components/athletes/athlete-pane';
 import { Roster } from '@/components/athletes/roster';
 import { Canvas, Separator, useTopInset } from '@/components/ui';
 import { size } from '@/constants/theme';
+import { useRosterOverview } from '@/hooks/athletes/use-roster-overview';
 import { useLayout } from '@/hooks/use-layout';
-import { useRosterOverview } from '@/hooks/use-roster-overview';
 
 export function AthletesScreen({ navigation }: TabScreenProps<'Athletes'>) {
   const { data: overview } = useRosterOverview();

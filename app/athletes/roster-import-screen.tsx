@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { StackScreenProps } from '@/app/routes';
 import { PreviewStep } from '@/components/roster-import/preview-step';
 import { SourceStep } from '@/components/roster-import/source-step';
-import { useRosterSource } from '@/hooks/use-roster-source';
+import { useRosterSource } from '@/hooks/roster-import/use-roster-source';
 import type { RosterTable } from '@/lib/csv/roster-table';
 
 export function RosterImportScreen({ navigation }: StackScreenProps<'RosterImport'>) {

@@ -4,7 +4,7 @@ import { FormError } from '@/components/auth/form-error';
 import { USERNAME_INPUT } from '@/components/auth/input-props';
 import { ActionButton, FormTextField } from '@/components/ui';
 import { useAuth } from '@/context/auth-context';
-import { useAuthForm } from '@/hooks/use-auth-form';
+import { useAuthForm } from '@/hooks/auth/use-auth-form';
 import { requestPasswordReset } from '@/lib/api/auth';
 import { resetRequestSchema } from '@/lib/auth/form-schemas';
 

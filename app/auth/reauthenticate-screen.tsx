@@ -6,9 +6,9 @@ import { CURRENT_PASSWORD_INPUT } from '@/components/auth/input-props';
 import { NewPasswordForm } from '@/components/auth/new-password-form';
 import { ActionButton, FormTextField } from '@/components/ui';
 import { useAccount, useAuth } from '@/context/auth-context';
-import { useAuthForm } from '@/hooks/use-auth-form';
+import { useAuthForm } from '@/hooks/auth/use-auth-form';
+import { useSendCode } from '@/hooks/auth/use-send-code';
 import { useCloseWithToast } from '@/hooks/use-close-with-toast';
-import { useSendCode } from '@/hooks/use-send-code';
 import { requestPasswordReset } from '@/lib/api/auth';
 import { passwordSchema } from '@/lib/auth/form-schemas';
 

@@ -7,7 +7,7 @@ import { CURRENT_PASSWORD_INPUT, NEXT_KEY, USERNAME_INPUT } from '@/components/a
 import { ActionButton, FormTextField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useAuth } from '@/context/auth-context';
-import { useAuthForm } from '@/hooks/use-auth-form';
+import { useAuthForm } from '@/hooks/auth/use-auth-form';
 import { signInSchema } from '@/lib/auth/form-schemas';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {

@@ -4,7 +4,7 @@ import { FormError } from '@/components/auth/form-error';
 import { NEW_PASSWORD_INPUT, NEXT_KEY, USERNAME_INPUT } from '@/components/auth/input-props';
 import { ActionButton, DiscardDialog, FormTextField } from '@/components/ui';
 import { useAuth } from '@/context/auth-context';
-import { useAuthForm } from '@/hooks/use-auth-form';
+import { useAuthForm } from '@/hooks/auth/use-auth-form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { signUpSchema } from '@/lib/auth/form-schemas';
 

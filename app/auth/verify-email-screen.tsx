@@ -5,7 +5,7 @@ import { ResendCodeButton } from '@/components/auth/resend-code-button';
 import { ActionButton, FormTextField } from '@/components/ui';
 import { useAccount, useAccountConnection } from '@/context/auth-context';
 import { useSyncEngine } from '@/context/sync-context';
-import { useAuthForm } from '@/hooks/use-auth-form';
+import { useAuthForm } from '@/hooks/auth/use-auth-form';
 import { useCloseWithToast } from '@/hooks/use-close-with-toast';
 import { confirmVerification, requestVerification } from '@/lib/api/auth';
 import { verificationSchema } from '@/lib/auth/form-schemas';

@@ -10,10 +10,10 @@ import {
   ScreenLayout,
   StackHeader,
 } from '@/components/ui';
+import { useReportDetail } from '@/hooks/results/use-report-detail';
 import { useCloseWithToast } from '@/hooks/use-close-with-toast';
 import { useIsOwner } from '@/hooks/use-is-owner';
 import { useLayout } from '@/hooks/use-layout';
-import { useReportDetail } from '@/hooks/use-report-detail';
 import { formatDate } from '@/lib/format/dates';
 import { formatSessionSubtitle } from '@/lib/format/session-subtitle';
 import { hasReport } from '@/lib/report/smart-report';

@@ -6,7 +6,7 @@ import { ManualSessionBody } from '@/components/recording/manual-session-body';
 import { RecordingLoader } from '@/components/recording/recording-loader';
 import { SessionLayout } from '@/components/recording/session-layout';
 import { ActionButton } from '@/components/ui';
-import { useSessionRecorder } from '@/hooks/use-session-recorder';
+import { useSessionRecorder } from '@/hooks/recording/use-session-recorder';
 import type { Recording } from '@/lib/database/recordings';
 
 const TITLE = 'Manual session';

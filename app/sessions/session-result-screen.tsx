@@ -15,10 +15,10 @@ import {
   ScreenLayout,
   StackHeader,
 } from '@/components/ui';
+import { useSessionDetail } from '@/hooks/results/use-session-detail';
 import { useCloseWithToast } from '@/hooks/use-close-with-toast';
 import { useIsOwner } from '@/hooks/use-is-owner';
 import { useLayout } from '@/hooks/use-layout';
-import { useSessionDetail } from '@/hooks/use-session-detail';
 import { formatDateTime } from '@/lib/format/dates';
 import { formatSessionSubtitle } from '@/lib/format/session-subtitle';
 import { hasReport } from '@/lib/report/smart-report';

@@ -12,7 +12,7 @@ import {
   showToast,
   StackHeader,
 } from '@/components/ui';
-import { useBackupSummary } from '@/hooks/use-backup-summary';
+import { useBackupSummary } from '@/hooks/sync/use-backup-summary';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import {

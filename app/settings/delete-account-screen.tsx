@@ -5,8 +5,8 @@ import { FormError } from '@/components/auth/form-error';
 import { CURRENT_PASSWORD_INPUT } from '@/components/auth/input-props';
 import { ActionButton, ConfirmDialog, FormTextField, showToast } from '@/components/ui';
 import { useAccount, useAccountConnection } from '@/context/auth-context';
-import { useAuthForm } from '@/hooks/use-auth-form';
-import { useEndAccountSession } from '@/hooks/use-end-account-session';
+import { useAuthForm } from '@/hooks/auth/use-auth-form';
+import { useEndAccountSession } from '@/hooks/auth/use-end-account-session';
 import { deleteAccount } from '@/lib/api/auth';
 import { passwordSchema } from '@/lib/auth/form-schemas';
 

@@ -18,10 +18,10 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useBackupSummary } from '@/hooks/use-backup-summary';
+import { useUnsentEmails } from '@/hooks/report-export/use-unsent-emails';
+import { useBackupSummary } from '@/hooks/sync/use-backup-summary';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { useUnsentEmails } from '@/hooks/use-unsent-emails';
 import { listPendingUploads } from '@/lib/database/pending-uploads';
 import { formatCount } from '@/lib/format/text';
 import { cancelRejectedShare } from '@/lib/sync/removals';

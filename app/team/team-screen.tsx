@@ -10,11 +10,11 @@ import { UnfinishedTeamTestBanner } from '@/components/team/unfinished-team-test
 import { ActionButton, ErrorView, LoadingRows, ScreenLayout, TabHeader } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
-import { useSyncRefresh } from '@/hooks/use-sync-refresh';
+import { useSyncRefresh } from '@/hooks/sync/use-sync-refresh';
+import { useTeamRanking } from '@/hooks/team/use-team-ranking';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLayout } from '@/hooks/use-layout';
-import { useTeamRanking } from '@/hooks/use-team-ranking';
 import { getLatestTeamTest } from '@/lib/database/team-tests';
 import { formatRankingSummary } from '@/lib/team/ranking';
 

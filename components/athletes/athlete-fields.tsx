@@ -6,7 +6,7 @@ import { OptionalChoiceField } from '@/components/athletes/optional-choice-field
 import { TeamSuggestions } from '@/components/athletes/team-suggestions';
 import { EMAIL_INPUT, NEXT_KEY } from '@/components/auth/input-props';
 import { FormTextField } from '@/components/ui';
-import type { AthleteFormMethods } from '@/hooks/use-athlete-form';
+import type { AthleteFormMethods } from '@/hooks/athletes/use-athlete-form';
 import type { AthleteInput } from '@/lib/athletes/athlete-schema';
 import { SEX_LABELS } from '@/lib/format/profile';
 

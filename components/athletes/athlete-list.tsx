@@ -20,9 +20,9 @@ import {
 import { spacing } from '@/constants/theme';
 import { useSetting } from '@/context/settings-context';
 import { useTheme } from '@/context/theme-context';
+import { useAthleteSummaries } from '@/hooks/athletes/use-athlete-list';
+import { useSyncRefresh } from '@/hooks/sync/use-sync-refresh';
 import { useIsCompact } from '@/hooks/use-is-compact';
-import { useSyncRefresh } from '@/hooks/use-sync-refresh';
-import { useAthleteSummaries } from '@/hooks/use-athlete-list';
 import type { AthleteFilter, AthleteSummary } from '@/lib/database/athlete-list';
 
 const NO_FILTER: AthleteFilter = { searchText: '', ownership: 'all' };

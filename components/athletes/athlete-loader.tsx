@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { LoadingScreen } from '@/components/ui';
-import { useAthlete } from '@/hooks/use-athlete';
+import { useAthlete } from '@/hooks/athletes/use-athlete';
+import { useRemovalMessage } from '@/hooks/athletes/use-removal-message';
 import { useCloseWithToast } from '@/hooks/use-close-with-toast';
-import { useRemovalMessage } from '@/hooks/use-removal-message';
 import type { Athlete } from '@/lib/records';
 
 type AthleteLoaderProps = { athleteId: string; children: (athlete: Athlete) => ReactNode };

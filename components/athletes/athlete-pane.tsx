@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AthleteDetail } from '@/components/athletes/athlete-detail';
 import { ErrorView, LoadingRows, showToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useAthlete } from '@/hooks/use-athlete';
-import { useRemovalMessage } from '@/hooks/use-removal-message';
+import { useAthlete } from '@/hooks/athletes/use-athlete';
+import { useRemovalMessage } from '@/hooks/athletes/use-removal-message';
 
 type AthletePaneProps = { athleteId: string; onRemoved: () => void };
 

@@ -6,7 +6,7 @@ import { AppText, Field, FieldBox, Icon, IconButton, showToast, Touchable } from
 import { size, spacing } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useTheme } from '@/context/theme-context';
-import type { AthleteFormMethods } from '@/hooks/use-athlete-form';
+import type { AthleteFormMethods } from '@/hooks/athletes/use-athlete-form';
 import { formatDate } from '@/lib/format/dates';
 
 const LABEL = 'Birth date';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { ActionButton, ConfirmDialog, showToast } from '@/components/ui';
+import { useRemovalMessage } from '@/hooks/athletes/use-removal-message';
 import { useDatabaseMutation } from '@/hooks/use-database-mutation';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { useRemovalMessage } from '@/hooks/use-removal-message';
 import { deleteAthlete } from '@/lib/database/athletes';
 import { countSessions } from '@/lib/database/session-history';
 import type { Athlete } from '@/lib/records';

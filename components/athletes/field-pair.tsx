@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-nat
 
 import { FieldError } from '@/components/ui';
 import { size, spacing } from '@/constants/theme';
-import type { AthleteFormMethods } from '@/hooks/use-athlete-form';
+import type { AthleteFormMethods } from '@/hooks/athletes/use-athlete-form';
 import type { AthleteInput } from '@/lib/athletes/athlete-schema';
 
 /** The narrowest form, at the default text size, in which two labels fit side by side. */

@@ -1,5 +1,5 @@
 import { ChipRow, ChoiceChip } from '@/components/ui';
-import { useAthleteCounts } from '@/hooks/use-athlete-list';
+import { useAthleteCounts } from '@/hooks/athletes/use-athlete-list';
 import type { AthleteFilter, Ownership } from '@/lib/database/athlete-list';
 import { capitalize } from '@/lib/format/text';
 

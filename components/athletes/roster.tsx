@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AthleteList } from '@/components/athletes/athlete-list';
 import { IconButton, TabHeader } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useRosterOverview } from '@/hooks/use-roster-overview';
+import { useRosterOverview } from '@/hooks/athletes/use-roster-overview';
 
 /** Holds the subtitle's line while the counts load, so that the list does not move. */
 const BLANK_SUBTITLE = '\u00a0';

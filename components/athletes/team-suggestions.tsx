@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import { ChipRow, ChoiceChip } from '@/components/ui';
-import type { AthleteFormMethods } from '@/hooks/use-athlete-form';
+import type { AthleteFormMethods } from '@/hooks/athletes/use-athlete-form';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { suggestTeams } from '@/lib/athletes/athlete-input';
 import { listTeamNames } from '@/lib/database/athlete-list';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Notice } from '@/components/ui';
 import { useAccount } from '@/context/auth-context';
-import { useVerificationRefresh } from '@/hooks/use-verification-refresh';
+import { useVerificationRefresh } from '@/hooks/auth/use-verification-refresh';
 
 /** Renders nothing while the account needs no attention. */
 export function AccountBanner() {

@@ -5,7 +5,7 @@ import { CODE_INPUT, NEW_PASSWORD_INPUT, NEXT_KEY } from '@/components/auth/inpu
 import { ResendCodeButton } from '@/components/auth/resend-code-button';
 import { ActionButton, FormTextField } from '@/components/ui';
 import { useAuth } from '@/context/auth-context';
-import { useAuthForm } from '@/hooks/use-auth-form';
+import { useAuthForm } from '@/hooks/auth/use-auth-form';
 import { confirmPasswordReset, requestPasswordReset } from '@/lib/api/auth';
 import { resetConfirmSchema } from '@/lib/auth/form-schemas';
 

@@ -1,5 +1,5 @@
 import { ActionButton, showToast } from '@/components/ui';
-import { useSendCode } from '@/hooks/use-send-code';
+import { useSendCode } from '@/hooks/auth/use-send-code';
 
 type ResendCodeButtonProps = { requestCode: () => Promise<void> };
 

@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
-import { useCsvExport } from '@/hooks/use-csv-export';
+import { useCsvExport } from '@/hooks/export/use-csv-export';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import type { ExportKind } from '@/lib/csv/export-csv';
 import { countExportRecords, type ExportScope } from '@/lib/database/exports';

@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useMatConnection, useMatState } from '@/context/mat-context';
-import { useMatRssiDbm } from '@/hooks/use-mat-rssi';
+import { useMatRssiDbm } from '@/hooks/mat/use-mat-rssi';
 import { getSignalStrength, isBatteryLow } from '@/lib/mat/mat-labels';
 
 function getBatteryMeasure(batteryPct: number | null): Measure {

@@ -5,7 +5,7 @@ import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { AppText } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/context/theme-context';
-import { useContactSegments } from '@/hooks/use-contact-segments';
+import { useContactSegments } from '@/hooks/mat/use-contact-segments';
 import { SIGNAL_WINDOW_MS } from '@/lib/mat/contact-signal';
 
 const HEIGHT = 58;

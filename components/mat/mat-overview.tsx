@@ -9,7 +9,7 @@ import { ScanMessage, ScanSummary } from '@/components/mat/scan-message';
 import { ActionButton, Panel, SectionHeader, Separator } from '@/components/ui';
 import { size, spacing } from '@/constants/theme';
 import { useMatConnection, useMatState } from '@/context/mat-context';
-import { useMatScan } from '@/hooks/use-mat-scan';
+import { useMatScan } from '@/hooks/mat/use-mat-scan';
 
 /** The current mat, and the mats that a scan finds. */
 export function MatOverview() {

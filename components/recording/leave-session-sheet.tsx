@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { OptionPanel } from '@/components/recording/option-panel';
 import { ActionButton, BottomSheet } from '@/components/ui';
-import type { SessionExit } from '@/hooks/use-session-exit';
+import type { SessionExit } from '@/hooks/recording/use-session-exit';
 import { formatCount } from '@/lib/format/text';
 import type { Recorder } from '@/lib/recording/recorder';
 

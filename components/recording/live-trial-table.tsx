@@ -6,7 +6,7 @@ import { TrialRow } from '@/components/recording/trial-row';
 import { AppText, PanelRow, VirtualList } from '@/components/ui';
 import { spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/context/theme-context';
-import { useTrialDiscard } from '@/hooks/use-trial-discard';
+import { useTrialDiscard } from '@/hooks/recording/use-trial-discard';
 import { formatCount } from '@/lib/format/text';
 import type { Recorder, RecorderState } from '@/lib/recording/recorder';
 import { listTableItems, type TableItem } from '@/lib/recording/table-items';

@@ -7,8 +7,8 @@ import { LiveTrialTable } from '@/components/recording/live-trial-table';
 import { RecordingStatus } from '@/components/recording/recording-status';
 import { SetPanel } from '@/components/recording/set-panel';
 import { spacing } from '@/constants/theme';
+import { useSavedRecorderState } from '@/hooks/recording/use-saved-recorder-state';
 import { useLayout } from '@/hooks/use-layout';
-import { useSavedRecorderState } from '@/hooks/use-saved-recorder-state';
 import type { Recorder } from '@/lib/recording/recorder';
 
 type ManualSessionBodyProps = { recorder: Recorder; onEditGesture: () => void };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { LoadingScreen } from '@/components/ui';
+import { useRecording } from '@/hooks/recording/use-recording';
 import { useCloseWithToast } from '@/hooks/use-close-with-toast';
-import { useRecording } from '@/hooks/use-recording';
 import type { Recording } from '@/lib/database/recordings';
 
 type RecordingLoaderProps = {

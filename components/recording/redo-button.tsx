@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ui';
-import { useTrialDiscard } from '@/hooks/use-trial-discard';
+import { useTrialDiscard } from '@/hooks/recording/use-trial-discard';
 import { isCountedTrial } from '@/lib/metrics/trials';
 import type { Recorder } from '@/lib/recording/recorder';
 import { listSetTrials } from '@/lib/recording/target';

@@ -6,8 +6,8 @@ import { LeaveSessionSheet, type LeaveTexts } from '@/components/recording/leave
 import { RecordingControls } from '@/components/recording/recording-controls';
 import { ActionBar, ScreenLayout, StackHeader } from '@/components/ui';
 import { useIsMatBlocked } from '@/context/mat-context';
+import type { SessionExit } from '@/hooks/recording/use-session-exit';
 import { useLayout } from '@/hooks/use-layout';
-import type { SessionExit } from '@/hooks/use-session-exit';
 import type { Recorder } from '@/lib/recording/recorder';
 
 type SessionLayoutProps = {

@@ -5,7 +5,7 @@ import { EmailFields } from '@/components/report-export/email-fields';
 import { SessionEmails } from '@/components/report-export/session-emails';
 import { ActionButton, BottomSheet, Notice } from '@/components/ui';
 import { useAccount } from '@/context/auth-context';
-import { useEmailForm } from '@/hooks/use-email-form';
+import { useEmailForm } from '@/hooks/report-export/use-email-form';
 import type { SessionDetail } from '@/lib/database/sessions';
 
 type EmailSheetProps = { detail: SessionDetail; onClose: () => void };

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { OptionRow } from '@/components/report-export/option-row';
 import { ActionButton, AppText, BottomSheet } from '@/components/ui';
 import { useServices } from '@/context/services-context';
+import { useCreatePdf } from '@/hooks/report-export/use-create-pdf';
 import { useAction } from '@/hooks/use-action';
-import { useCreatePdf } from '@/hooks/use-create-pdf';
 import type { SessionDetail } from '@/lib/database/sessions';
 
 type ExportPdfButtonProps = { detail: SessionDetail; variant?: 'filled' | 'outlined' };

@@ -4,7 +4,7 @@ import { useAccount, useAccountConnection } from '@/context/auth-context';
 import { useDatabase } from '@/context/database-context';
 import { useServices } from '@/context/services-context';
 import { useSyncEngine } from '@/context/sync-context';
-import { useCreatePdf } from '@/hooks/use-create-pdf';
+import { useCreatePdf } from '@/hooks/report-export/use-create-pdf';
 import { emailReport } from '@/lib/api/reports';
 import { startEmailSender } from '@/lib/report-email/sender';
 

@@ -10,7 +10,7 @@ import {
   SearchField,
   Separator,
 } from '@/components/ui';
-import { useMoveTargets } from '@/hooks/use-move-targets';
+import { useMoveTargets } from '@/hooks/results/use-move-targets';
 import type { Athlete } from '@/lib/records';
 
 type AthletePickerProps = {

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import { ActionButton, BottomSheet, FormTextField } from '@/components/ui';
 import { useServices } from '@/context/services-context';
-import { useCorrectBodyMass } from '@/hooks/use-session-corrections';
+import { useCorrectBodyMass } from '@/hooks/results/use-session-corrections';
 import { formatDecimalInput } from '@/lib/athletes/athlete-input';
 import { bodyMassSchema } from '@/lib/athletes/athlete-schema';
 import type { Session } from '@/lib/records';

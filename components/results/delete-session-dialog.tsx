@@ -1,5 +1,5 @@
 import { ConfirmDialog } from '@/components/ui';
-import { useDeleteSession } from '@/hooks/use-session-corrections';
+import { useDeleteSession } from '@/hooks/results/use-session-corrections';
 import type { SessionDetail } from '@/lib/database/sessions';
 import { formatDate } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/text';

@@ -1,5 +1,5 @@
 import { ConfirmDialog } from '@/components/ui';
-import { useFinishSession } from '@/hooks/use-session-corrections';
+import { useFinishSession } from '@/hooks/results/use-session-corrections';
 import type { SessionDetail } from '@/lib/database/sessions';
 import { formatCount } from '@/lib/format/text';
 

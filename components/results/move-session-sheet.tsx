@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { AthletePicker } from '@/components/results/athlete-picker';
 import { ActionButton, AppText, BottomSheet } from '@/components/ui';
+import { useMoveSession } from '@/hooks/results/use-session-corrections';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useMoveSession } from '@/hooks/use-session-corrections';
 import { selectMovedMassKg } from '@/lib/database/session-corrections';
 import type { SessionDetail } from '@/lib/database/sessions';
 import type { Athlete } from '@/lib/records';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { ActionButton, BottomSheet, FormTextField } from '@/components/ui';
-import { useSaveNotes } from '@/hooks/use-session-corrections';
+import { useSaveNotes } from '@/hooks/results/use-session-corrections';
 import { athleteSchema } from '@/lib/athletes/athlete-schema';
 import type { Session } from '@/lib/records';
 

@@ -6,8 +6,8 @@ import { TrialRow } from '@/components/recording/trial-row';
 import { TrialStatistics } from '@/components/results/trial-statistics';
 import { AppText, PanelRow, SectionHeader, VirtualList } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useCorrectTrial } from '@/hooks/results/use-session-corrections';
 import { useIsFirstRender } from '@/hooks/use-is-first-render';
-import { useCorrectTrial } from '@/hooks/use-session-corrections';
 import type { Trial } from '@/lib/records';
 import { listTrialItems, type TrialListItem } from '@/lib/report/trial-list-items';
 

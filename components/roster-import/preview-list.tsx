@@ -8,7 +8,7 @@ import { PreviewNotices } from '@/components/roster-import/preview-notices';
 import { PreviewRowItem } from '@/components/roster-import/preview-row-item';
 import { ChipRow, ChoiceChip, PanelRow, SectionHeader } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import type { RosterPreview } from '@/hooks/use-roster-preview';
+import type { RosterPreview } from '@/hooks/roster-import/use-roster-preview';
 import { hasNameColumn } from '@/lib/csv/roster-columns';
 import { needsFix, type PreviewRow } from '@/lib/csv/roster-preview';
 

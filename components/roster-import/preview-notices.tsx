@@ -1,5 +1,5 @@
 import { ActionButton, ButtonRow, Notice } from '@/components/ui';
-import type { RosterPreview } from '@/hooks/use-roster-preview';
+import type { RosterPreview } from '@/hooks/roster-import/use-roster-preview';
 import { getColumnTitle, hasNameColumn } from '@/lib/csv/roster-columns';
 import { FORMAT_LABELS } from '@/lib/csv/roster-fields';
 import type { PreviewRow } from '@/lib/csv/roster-preview';

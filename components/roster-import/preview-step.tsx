@@ -13,10 +13,10 @@ import {
   ScreenLayout,
   StackHeader,
 } from '@/components/ui';
+import { useRosterImport } from '@/hooks/roster-import/use-roster-import';
+import { useRosterPreview } from '@/hooks/roster-import/use-roster-preview';
+import type { RosterSource } from '@/hooks/roster-import/use-roster-source';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useRosterImport } from '@/hooks/use-roster-import';
-import { useRosterPreview } from '@/hooks/use-roster-preview';
-import type { RosterSource } from '@/hooks/use-roster-source';
 import type { RosterTable } from '@/lib/csv/roster-table';
 
 type PreviewStepProps = {

@@ -14,7 +14,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import { size, spacing } from '@/constants/theme';
-import type { RosterSourceLoader } from '@/hooks/use-roster-source';
+import type { RosterSourceLoader } from '@/hooks/roster-import/use-roster-source';
 import { ROSTER_LIMIT_LABELS } from '@/lib/csv/roster-limits';
 
 const HINTS: { icon: IconName; text: string }[] = [

@@ -1,8 +1,8 @@
 import { ConfirmDialog, Notice } from '@/components/ui';
 import { useAccount } from '@/context/auth-context';
+import { useEndAccountSession } from '@/hooks/auth/use-end-account-session';
 import { useAction } from '@/hooks/use-action';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { useEndAccountSession } from '@/hooks/use-end-account-session';
 import { listUnsentWork } from '@/lib/auth/unsent-work';
 import { formatList } from '@/lib/format/text';
 

@@ -11,8 +11,8 @@ import {
   SectionHeader,
 } from '@/components/ui';
 import { useAccount } from '@/context/auth-context';
+import { useShareForm } from '@/hooks/sharing/use-share-form';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
-import { useShareForm } from '@/hooks/use-share-form';
 import { listShares } from '@/lib/database/shares';
 import type { Athlete } from '@/lib/records';
 

@@ -14,8 +14,8 @@ import {
   Separator,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useBackupSummary } from '@/hooks/use-backup-summary';
-import { useUnsentEmails } from '@/hooks/use-unsent-emails';
+import { useUnsentEmails } from '@/hooks/report-export/use-unsent-emails';
+import { useBackupSummary } from '@/hooks/sync/use-backup-summary';
 import type { BackupSummary } from '@/lib/database/backup-summary';
 import { formatCount } from '@/lib/format/text';
 

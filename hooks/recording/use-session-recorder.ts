@@ -1,6 +1,6 @@
+import { useRecorder } from '@/hooks/recording/use-recorder';
+import { useSessionExit, type SessionExit } from '@/hooks/recording/use-session-exit';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useRecorder } from '@/hooks/use-recorder';
-import { useSessionExit, type SessionExit } from '@/hooks/use-session-exit';
 import { endSession, type Recording } from '@/lib/database/recordings';
 import type { Recorder } from '@/lib/recording/recorder';
 import { SESSION_ROUTES } from '@/lib/recording/session-routes';

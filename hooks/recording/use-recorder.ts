@@ -6,7 +6,7 @@ import { hideActionToast } from '@/components/ui';
 import { useDatabase } from '@/context/database-context';
 import { useMatConnection, useMatState } from '@/context/mat-context';
 import { useServices } from '@/context/services-context';
-import { useLandingFeedback } from '@/hooks/use-landing-feedback';
+import { useLandingFeedback } from '@/hooks/recording/use-landing-feedback';
 import { setSessionMat } from '@/lib/database/recordings';
 import { createRecorder, type Recorder, type RecorderState } from '@/lib/recording/recorder';
 
