@@ -39,7 +39,7 @@ export function suggestTeams(teamNames: readonly string[], text: string): string
     .slice(0, MAX_TEAM_SUGGESTIONS);
 }
 
-/** Unlike `Formatter`, it neither rounds nor uses digits that `parseDecimal` rejects. */
+/** Unlike `Formatter`, it neither rounds nor uses digits that `athleteSchema` rejects. */
 export function formatDecimalInput(value: number | null, locale: string): string {
   return value === null ? '' : String(value).replace('.', getDecimalSeparator(locale));
 }

@@ -11,7 +11,7 @@ export const MIN_BIRTH_DATE = '1900-01-01';
 const DECIMAL_PATTERN = /^\d+([.,]\d*)?$/;
 
 /** Accepts a point or a comma in every locale. NaN unless the whole text is one number. */
-export function parseDecimal(text: string): number {
+function parseDecimal(text: string): number {
   const trimmedText = text.trim();
   return DECIMAL_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : NaN;
 }
