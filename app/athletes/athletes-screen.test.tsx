@@ -31,6 +31,15 @@ it('invites a new account to add an athlete', async () => {
   expect(screen.getByRole('button', { name: 'Add athlete' })).toBeOnTheScreen();
 });
 
+it('says that it checks the backup during the first sync', async () => {
+  // The server never answers.
+  device.services.server.httpAdapter = () => new Promise(() => {});
+
+  await renderApp(device);
+
+  expect(await screen.findByText('Checking your backup…')).toBeOnTheScreen();
+});
+
 it('shows the sport, last session, latest CMJ and ownership', async () => {
   const athlete = await storeAthlete(device.database, { sport: 'Volleyball' });
   await storeSession(device.database, athlete, {

@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ActionButton, LoadingRows, MessageView, Pictogram } from '@/components/ui';
-import { useSyncStatus } from '@/context/sync-context';
+import { useIsFirstSync } from '@/hooks/athletes/use-is-first-sync';
 
 export function EmptyRoster() {
   const navigation = useNavigation();
-  // On a new device, the account's athletes may still be downloading.
-  const isFirstSync = useSyncStatus(
-    ({ isSyncing, lastSyncedAt, failure }) =>
-      isSyncing && lastSyncedAt === null && failure === null,
-  );
+  const isFirstSync = useIsFirstSync();
   if (isFirstSync) return <LoadingRows rowCount={6} />;
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AthleteList } from '@/components/athletes/athlete-list';
 import { IconButton, TabHeader } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsFirstSync } from '@/hooks/athletes/use-is-first-sync';
 import { useRosterOverview } from '@/hooks/athletes/use-roster-overview';
 
 /** Holds the subtitle's line while the counts load, so that the list does not move. */
@@ -19,6 +20,7 @@ export function Roster({ selectedAthleteId, onOpenAthlete }: RosterProps) {
   const navigation = useNavigation();
   const { data: overview } = useRosterOverview();
   const isEmpty = overview?.athleteCount === 0;
+  const emptySubtitle = useIsFirstSync() ? 'Checking your backup…' : 'No athletes yet';
   const testedToday = overview
     ? `${overview.testedTodayCount} of ${overview.athleteCount} tested today`
     : BLANK_SUBTITLE;
@@ -28,7 +30,7 @@ export function Roster({ selectedAthleteId, onOpenAthlete }: RosterProps) {
       <View style={styles.header}>
         <TabHeader
           title="Athletes"
-          subtitle={isEmpty ? 'No athletes yet' : testedToday}
+          subtitle={isEmpty ? emptySubtitle : testedToday}
           actions={
             <>
               <IconButton
